@@ -1,0 +1,36 @@
+export { cyclic, mod } from './arithmetic';
+export { chartFacts, type ChartFacts } from './chartFacts';
+export { jdnOf, julianOfJdn, type CivilDate } from './civil';
+export {
+  CALENDAR_ROUND,
+  haabMonthOf,
+  haabPositionOf,
+  roundPlaceOf,
+  signIndexOf,
+  stationOf,
+  toneOf,
+  TONES,
+  trecenaStartOf,
+  tzolkinOf,
+  yearStartOf,
+  type TzolkinDay,
+} from './cycles';
+export { dateOfDayNumber, dayNumberOf, GMT_CORRELATION } from './dayNumber';
+export * from './format';
+export { fromIsoDate, isIsoDate, toIsoDate } from './isoDate';
+export { longCountOf, PLACES, type LongCount } from './longCount';
+export * from './names';
+export { PILLAR_IDS, pillarValue, type PillarId } from './pillars';
+export { alignmentOf, returnsOf, type Alignment, type Returns } from './relations';
+export { readDate, TYPED_DATE_LIMIT, type DateReading } from './typed/readDate';
+export {
+  readDateFields,
+  yearFieldText,
+  type DateFields,
+  type FieldFault,
+} from './typed/readDateFields';
+export { readLongCount } from './typed/readLongCount';
+export { monthOfWord, type Era } from './typed/words';
+export { pillarWorking, type Working } from './working/pillarWorking';
+export { NOTATION, signed, type Step } from './working/step';
+export { civilDateWorking } from './working/toCivilDate';

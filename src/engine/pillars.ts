@@ -1,0 +1,37 @@
+import { daysSinceStation, trecenaStartOf, yearStartOf } from './cycles';
+import {
+  formatCalendarRound,
+  formatDays,
+  formatHaab,
+  formatLongCount,
+  formatNightLord,
+  formatSign,
+  formatTzolkin,
+} from './format';
+
+export const PILLAR_IDS = [
+  'longCount',
+  'daySign',
+  'haab',
+  'calendarRound',
+  'nightLord',
+  'weekBearer',
+  'yearBearer',
+  'station819',
+] as const;
+
+export type PillarId = (typeof PILLAR_IDS)[number];
+
+const VALUES: Record<PillarId, (d: number) => string> = {
+  longCount: formatLongCount,
+  daySign: formatTzolkin,
+  haab: formatHaab,
+  calendarRound: formatCalendarRound,
+  nightLord: formatNightLord,
+  weekBearer: (d) => formatSign(trecenaStartOf(d)),
+  yearBearer: (d) => formatTzolkin(yearStartOf(d)),
+  station819: (d) => `${formatDays(daysSinceStation(d))} since the station`,
+};
+
+/** A pillar of day d, as it is written. */
+export const pillarValue = (id: PillarId, d: number): string => VALUES[id](d);
