@@ -1,0 +1,2 @@
+export { daySignDrawing } from './daySign';
+export { numeralDrawing } from './numeral';
