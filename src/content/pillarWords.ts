@@ -1,0 +1,60 @@
+import type { PillarId } from '../engine';
+
+// `about` is shown on locked pillars too, so it names no value that a pillar can take.
+export const PILLAR_WORDS: Record<PillarId, { title: string; about: string }> = {
+  longCount: {
+    title: 'Long Count',
+    about: 'A running count of days in five places, as carved on Classic monuments.',
+  },
+  daySign: {
+    title: 'Day Sign and Tone',
+    about: "The day’s name in the 260-day Tzolk'in: one of 13 tones with one of 20 signs.",
+  },
+  haab: {
+    title: "Haab'",
+    about: 'The day in the 365-day year: 18 months of 20 days, then five days more.',
+  },
+  calendarRound: {
+    title: 'Calendar Round',
+    about: "The Tzolk'in and Haab' names together. A pair comes back after about 52 years.",
+  },
+  nightLord: {
+    title: 'Night Lord',
+    about:
+      'One of nine lords who take a night each in turn. Scholars number them, because their ' +
+      'Maya names are not known; the names often given are Aztec.',
+  },
+  weekBearer: {
+    title: 'Week Bearer',
+    about: 'The sign that opens the day’s trecena, its run of 13 tones.',
+  },
+  yearBearer: {
+    title: 'Year Bearer',
+    about: "The Tzolk'in day on which the Haab' year began, in the Classic (Tikal) reckoning.",
+  },
+  station819: {
+    title: '819-day station',
+    about: 'Some inscriptions count back to a station that moves to a new direction every 819 days.',
+  },
+};
+
+export const ERA_NOTES = {
+  dayZero: 'This is day 0. Monuments write it 13.0.0.0.0, the close of the previous era.',
+  previous: 'This day comes before day 0, so it is counted in the previous era, as on the monuments.',
+} as const;
+
+export const WAYEB_NOTE = 'The five closing days of the year still belong to its outgoing bearer.';
+
+export const DISCLAIMER =
+  'For cultural learning and reflection only. This is not a prediction, and not medical, legal or financial advice.';
+
+export const CONVENTION_LINE = 'Correlation 584283 (GMT), proleptic Gregorian dates.';
+
+export const DIFFER_TITLE = 'Why might another calculator differ?';
+
+export const CONVENTIONS: readonly string[] = [
+  'This chart uses correlation 584283, which matches the count kept in highland Guatemala. Some scholars prefer 584285 or 584286, which move every date by two or three days.',
+  'Our dates are Gregorian all the way back, while many sources give Julian dates before 15 October 1582. Our day turns at midnight; some keepers turn it at sunrise or sunset.',
+  'Dreamspell is a modern system that skips 29 February, so its days drift away from the traditional count.',
+  "The K'iche' year starts 40 days before the Classic one that we use, so its bearer has the same sign and a tone one lower.",
+];

@@ -1,0 +1,20 @@
+import { formatDate, formatTzolkin, GMT_CORRELATION, jdnOf, julianOfJdn } from '../../engine';
+import type { Chart, Fact } from './describeChart';
+
+const OTHER_CORRELATIONS = [584285, 584286];
+const GREGORIAN_REFORM = jdnOf({ year: 1582, month: 10, day: 15 });
+
+/** The chart's day under our correlation and under others, and in the Julian calendar. */
+export function otherReckonings({ date, dayNumber }: Chart): Fact[] {
+  const jdn = jdnOf(date);
+  return [
+    { label: `Correlation ${GMT_CORRELATION} (ours)`, value: formatTzolkin(dayNumber) },
+    ...OTHER_CORRELATIONS.map((correlation) => ({
+      label: `Correlation ${correlation}`,
+      value: formatTzolkin(jdn - correlation),
+    })),
+    ...(jdn < GREGORIAN_REFORM
+      ? [{ label: 'The same day', value: `${formatDate(julianOfJdn(jdn))} (Julian)` }]
+      : []),
+  ];
+}

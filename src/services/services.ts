@@ -1,0 +1,21 @@
+import type { Endpoint } from '../types/records';
+import type { LanguageModel, SystemAi } from './answers/languageModel';
+import type { Billing } from './billing/billing';
+import type { Clock } from './clock/clock';
+import type { Sharing } from './sharing/sharing';
+import type { KeyValueStore, SecretStore } from './storage/keyValue';
+import type { SyncStore } from './sync/syncStore';
+import type { Widgets } from './widgets/widgets';
+
+/** All that the stores use of the outside world. The optional ones are missing on some devices. */
+export interface Services {
+  readonly storage: KeyValueStore;
+  readonly secrets: SecretStore;
+  readonly clock: Clock;
+  readonly billing: Billing;
+  readonly sharing: Sharing;
+  readonly remoteModel: (endpoint: Endpoint) => LanguageModel;
+  readonly systemAi?: SystemAi;
+  readonly cloud?: SyncStore;
+  readonly widgets?: Widgets;
+}

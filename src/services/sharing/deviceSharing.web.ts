@@ -1,0 +1,29 @@
+import { Share } from 'react-native';
+import type { Sharing } from './sharing';
+
+let frame: HTMLIFrameElement | undefined;
+
+export const deviceSharing: Sharing = {
+  async text(message) {
+    try {
+      await Share.share({ message });
+    } catch (error) {
+      const dismissed = error instanceof Error && error.name === 'AbortError';
+      if (dismissed) return 'shared';
+      await navigator.clipboard.writeText(message);
+      return 'copied';
+    }
+    return 'shared';
+  },
+
+  // In a browser expo-print prints the app's own page, so the document gets a frame.
+  async pdf(html, title) {
+    frame?.remove();
+    const page = Object.assign(document.createElement('iframe'), { srcdoc: html, title, inert: true });
+    page.style.cssText = 'position:fixed;width:0;height:0;border:0';
+    page.onload = () => page.contentWindow?.print();
+    frame = document.body.appendChild(page);
+  },
+
+  forget: async () => frame?.remove(),
+};

@@ -1,0 +1,8 @@
+import type { SecretStore } from './keyValue';
+
+/** A browser has no secure storage. */
+export const secrets: SecretStore = {
+  get: async (name) => localStorage.getItem(name),
+  set: async (name, value) => localStorage.setItem(name, value),
+  remove: async (name) => localStorage.removeItem(name),
+};

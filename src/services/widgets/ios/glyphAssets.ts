@@ -1,0 +1,23 @@
+/** The pictures that scripts/drawImages.ts draws, in the order of the signs. */
+export const GLYPH_ASSETS: readonly number[] = [
+  require('../../../../assets/widget/sign-0.png'),
+  require('../../../../assets/widget/sign-1.png'),
+  require('../../../../assets/widget/sign-2.png'),
+  require('../../../../assets/widget/sign-3.png'),
+  require('../../../../assets/widget/sign-4.png'),
+  require('../../../../assets/widget/sign-5.png'),
+  require('../../../../assets/widget/sign-6.png'),
+  require('../../../../assets/widget/sign-7.png'),
+  require('../../../../assets/widget/sign-8.png'),
+  require('../../../../assets/widget/sign-9.png'),
+  require('../../../../assets/widget/sign-10.png'),
+  require('../../../../assets/widget/sign-11.png'),
+  require('../../../../assets/widget/sign-12.png'),
+  require('../../../../assets/widget/sign-13.png'),
+  require('../../../../assets/widget/sign-14.png'),
+  require('../../../../assets/widget/sign-15.png'),
+  require('../../../../assets/widget/sign-16.png'),
+  require('../../../../assets/widget/sign-17.png'),
+  require('../../../../assets/widget/sign-18.png'),
+  require('../../../../assets/widget/sign-19.png'),
+];

@@ -1,0 +1,87 @@
+import { observable, reaction, runInAction } from 'mobx';
+import type { Services } from '../services/services';
+import { Archive } from '../services/storage/Archive';
+import type { Unreadable } from '../services/storage/envelope';
+import { AskStore } from './AskStore';
+import { BirthStore } from './BirthStore';
+import type { CloudLink } from './CloudLink';
+import { CompanionStore } from './CompanionStore';
+import { DraftStore } from './DraftStore';
+import { PracticeStore } from './PracticeStore';
+import { ProStore } from './ProStore';
+import { COMPANION_KIND, MESSAGE_KIND, PROFILE_KIND, READING_KIND } from './recordKinds';
+import { SettingsStore } from './SettingsStore';
+import { Shelf } from './Shelf';
+import { SyncRunner } from './SyncRunner';
+import { TodayStore } from './TodayStore';
+
+/** The stores over one user's data. A wipe ends one Daybook and opens another. */
+export class Daybook {
+  /** Keys of the records that could not be read. They are left as they are. */
+  readonly unreadable = observable.map<string, Unreadable>();
+  readonly archive: Archive;
+  readonly today: TodayStore;
+  readonly pro: ProStore;
+  readonly settings: SettingsStore;
+  readonly birth: BirthStore;
+  readonly practice: PracticeStore;
+  readonly companions: CompanionStore;
+  readonly ask: AskStore;
+  readonly sync: SyncRunner;
+  private readonly profiles: Shelf<unknown>;
+  private readonly shelves: readonly Shelf<unknown>[];
+  private stops: (() => void)[] = [];
+
+  constructor(
+    private readonly services: Services,
+    private readonly cloud: CloudLink,
+  ) {
+    const { billing, clock, secrets, storage, systemAi } = services;
+    const archive = new Archive(storage, (key, why) => runInAction(() => this.unreadable.set(key, why)));
+    const profiles = new Shelf(archive, PROFILE_KIND);
+    this.archive = archive;
+    this.profiles = profiles;
+    this.today = new TodayStore(clock);
+    this.pro = new ProStore(billing, secrets, archive);
+    this.settings = new SettingsStore(archive, secrets, systemAi);
+    this.birth = new BirthStore(profiles, this.pro, clock);
+    this.practice = new PracticeStore(new Shelf(archive, READING_KIND), new DraftStore(archive), this.today, clock);
+    this.companions = new CompanionStore(new Shelf(archive, COMPANION_KIND), clock);
+    this.ask = new AskStore(new Shelf(archive, MESSAGE_KIND), this, services);
+    this.shelves = [profiles, this.practice.shelf, this.companions.shelf, this.ask.shelf];
+    this.sync = new SyncRunner(cloud, this.shelves, this.settings, this.pro);
+  }
+
+  /** Reads what the first screen needs: the names of all records, and a handful of values. */
+  async open(): Promise<void> {
+    const folders = await this.archive.folders();
+    this.shelves.forEach((shelf) => shelf.open(folders));
+    await Promise.all([this.pro.open(), this.settings.open(), this.profiles.load(), this.ask.open(), this.practice.drafts.open(folders)]);
+    await this.practice.loadCurrent();
+  }
+
+  /** Starts to follow the clock. Resolves when the work due at launch is done. */
+  start(): Promise<void> {
+    this.stops = [
+      this.services.clock.watch((cause) => {
+        this.today.refresh();
+        if (cause === 'returned') void this.catchUp();
+        if (cause === 'left') void this.sync.run();
+      }),
+      reaction(
+        () => this.today.dayNumber,
+        () => void Promise.allSettled([this.practice.loadCurrent(), this.pro.refresh()]),
+      ),
+    ];
+    return this.catchUp();
+  }
+
+  stop(): void {
+    this.stops.splice(0).forEach((stop) => stop());
+  }
+
+  private async catchUp(): Promise<void> {
+    await Promise.all([this.pro.refresh(), this.settings.refreshAiStatus(), this.cloud.settle()]);
+    await this.sync.run();
+  }
+}

@@ -1,0 +1,53 @@
+import { makeObservable, observable, runInAction } from 'mobx';
+import type { SystemAi } from '../services/answers/languageModel';
+import type { Archive } from '../services/storage/Archive';
+import { seal, unsealOrNothing } from '../services/storage/envelope';
+import type { SecretStore } from '../services/storage/keyValue';
+import { endpointSchema, settingsSchema, type AiStatus, type Endpoint, type Settings } from '../types/records';
+
+const KEY = 'settings';
+const ENDPOINT = 'maya.endpoint';
+
+export class SettingsStore {
+  values: Settings = { syncEnabled: false, remoteAiEnabled: false };
+  aiStatus: AiStatus = 'Unavailable';
+
+  constructor(
+    private readonly archive: Archive,
+    private readonly secrets: SecretStore,
+    private readonly systemAi: SystemAi | undefined,
+  ) {
+    makeObservable(this, { values: observable.ref, aiStatus: observable });
+  }
+
+  async open(): Promise<void> {
+    const stored = await this.archive.load(KEY, settingsSchema);
+    runInAction(() => (this.values = stored ?? this.values));
+  }
+
+  async change(patch: Partial<Settings>): Promise<void> {
+    const values = { ...this.values, ...patch };
+    await this.archive.replace(KEY, settingsSchema, values);
+    runInAction(() => (this.values = values));
+  }
+
+  async refreshAiStatus(): Promise<void> {
+    const status = await this.systemAi?.status().catch(() => undefined);
+    runInAction(() => (this.aiStatus = status ?? 'Unavailable'));
+  }
+
+  async endpoint(): Promise<Endpoint | undefined> {
+    return unsealOrNothing(await this.archive.take(() => this.secrets.get(ENDPOINT)), endpointSchema);
+  }
+
+  async turnOnRemoteAi(endpoint: Endpoint): Promise<void> {
+    await this.archive.take(() => this.secrets.set(ENDPOINT, seal(endpoint)));
+    await this.change({ remoteAiEnabled: true });
+  }
+
+  /** Also forgets the address and key, which stops requests even if the setting cannot be saved. */
+  async turnOffRemoteAi(): Promise<void> {
+    await this.archive.take(() => this.secrets.remove(ENDPOINT));
+    await this.change({ remoteAiEnabled: false });
+  }
+}

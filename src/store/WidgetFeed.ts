@@ -1,0 +1,35 @@
+import { reaction } from 'mobx';
+import { serial } from '../helpers/serial';
+import type { Clock } from '../services/clock/clock';
+import type { Widgets } from '../services/widgets/widgets';
+import type { Daybook } from './Daybook';
+
+/** Keeps the widgets current: at launch, at midnight and when the time zone changes. */
+export class WidgetFeed {
+  private readonly queue = serial();
+  private stop: (() => void) | undefined;
+
+  constructor(
+    private readonly widgets: Widgets | undefined,
+    private readonly clock: Clock,
+  ) {}
+
+  follow({ birth, today }: Daybook): void {
+    this.stop?.();
+    this.stop = reaction(
+      () => birth.profile && `${today.dayNumber} ${today.timeZone}`,
+      (day) => {
+        if (!day) return;
+        // A widget that cannot be written is tried again at the next launch or midnight.
+        this.queue(async () => this.widgets?.publish(this.clock.now(), today.timeZone)).catch(() => undefined);
+      },
+      { fireImmediately: true },
+    );
+  }
+
+  /** Runs after any write that is under way. */
+  clear(): Promise<void> {
+    this.stop?.();
+    return this.queue(async () => this.widgets?.clear());
+  }
+}
