@@ -12,10 +12,18 @@ const AJAW = 19;
 const placed = (x: number, y: number, markup: string): string =>
   `<g transform="translate(${x} ${y})">${markup}</g>`;
 
-async function save(file: string, width: number, height: number, body: string, ground?: string): Promise<void> {
+async function save(
+  file: string,
+  width: number,
+  height: number,
+  body: string,
+  ground?: string,
+): Promise<void> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${body}</svg>`;
   const image = sharp(Buffer.from(svg));
-  await (ground ? image.flatten({ background: ground }) : image).png({ palette: !ground }).toFile(file);
+  await (ground ? image.flatten({ background: ground }) : image)
+    .png({ palette: !ground })
+    .toFile(file);
 }
 
 /** Ajaw in the middle of a square, taking up `share` of its side. */
@@ -51,6 +59,11 @@ void Promise.all([
   saveIcon('favicon', 64, 1),
   saveContactSheet(),
   ...SIGNS.map((_, index) =>
-    save(`assets/widget/sign-${index}.png`, 192, 192, svgMarkup(daySignDrawing(index), inksOf(light), 192)),
+    save(
+      `assets/widget/sign-${index}.png`,
+      192,
+      192,
+      svgMarkup(daySignDrawing(index), inksOf(light), 192),
+    ),
   ),
 ]);

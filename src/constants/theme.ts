@@ -9,6 +9,7 @@ const LIGHT = {
   /** The edge of a field, which needs 3:1 against its ground. */
   outline: '#85858C',
   faint: 'rgba(0,0,0,0.06)',
+  backdrop: 'rgba(0,0,0,0.5)',
   text: '#1E1E1E',
   muted: '#5F5F66',
   accent: '#8A45C4',
@@ -33,6 +34,7 @@ const DARK: Palette = {
   border: 'rgba(255,255,255,0.12)',
   outline: '#85858C',
   faint: 'rgba(255,255,255,0.08)',
+  backdrop: 'rgba(0,0,0,0.7)',
   text: '#F5F5F5',
   muted: '#B0B0B0',
   accent: '#B085D6',
@@ -82,6 +84,12 @@ export const TYPE = {
   small: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
-  overline: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 0.6, textTransform: 'uppercase' },
+  overline: {
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '600',
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
   mono: { fontSize: 13, lineHeight: 20, fontFamily: MONO_FONT },
 } as const;

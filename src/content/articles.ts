@@ -36,7 +36,7 @@ export const ARTICLES: readonly Article[] = [
     figure: 'numerals',
     paragraphs: [
       "The Long Count numbers the days since a starting point on 11 August 3114 BCE. Twenty k'ins (days) make a winal, 18 winals a tun of 360 days, 20 tuns a k'atun, and 20 k'atuns a b'ak'tun of about 394 years.",
-      "Monuments write the starting day as 13.0.0.0.0, the close of an earlier era. The count reached 13.0.0.0.0 again on 21 December 2012, and went on the next day to 13.0.0.0.1.",
+      'Monuments write the starting day as 13.0.0.0.0, the close of an earlier era. The count reached 13.0.0.0.0 again on 21 December 2012, and went on the next day to 13.0.0.0.1.',
       'Each place is one numeral: a dot is one, a bar is five, and in the painted books a shell is zero. Inscriptions give the highest place first.',
     ],
   },

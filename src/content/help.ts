@@ -40,8 +40,20 @@ export const CREDITS: readonly HelpEntry[] = [
     title: 'Glyphs',
     text: 'Our own drawings, after the public-domain figures in S. G. Morley, An Introduction to the Study of the Maya Hieroglyphs (1915).',
   },
-  { title: 'Towns', text: 'A selection from GeoNames (geonames.org), with rounded coordinates, under the Creative Commons Attribution 4.0 licence.' },
-  { title: 'Sky', text: 'Astronomy Engine by Don Cross, and the IANA time zone database through Moment Timezone.' },
-  { title: 'Type and icons', text: 'JetBrains Mono (SIL Open Font License) and Feather icons (MIT).' },
-  { title: 'Words', text: 'The readings, prompts and articles are model-written. The prompts are not Maya teachings.' },
+  {
+    title: 'Towns',
+    text: 'A selection from GeoNames (geonames.org), with rounded coordinates, under the Creative Commons Attribution 4.0 licence.',
+  },
+  {
+    title: 'Sky',
+    text: 'Astronomy Engine by Don Cross, and the IANA time zone database through Moment Timezone.',
+  },
+  {
+    title: 'Type and icons',
+    text: 'JetBrains Mono (SIL Open Font License) and Feather icons (MIT).',
+  },
+  {
+    title: 'Words',
+    text: 'The readings, prompts and articles are model-written. The prompts are not Maya teachings.',
+  },
 ];

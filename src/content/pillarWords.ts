@@ -34,13 +34,15 @@ export const PILLAR_WORDS: Record<PillarId, { title: string; about: string }> = 
   },
   station819: {
     title: '819-day station',
-    about: 'Some inscriptions count back to a station that moves to a new direction every 819 days.',
+    about:
+      'Some inscriptions count back to a station that moves to a new direction every 819 days.',
   },
 };
 
 export const ERA_NOTES = {
   dayZero: 'This is day 0. Monuments write it 13.0.0.0.0, the close of the previous era.',
-  previous: 'This day comes before day 0, so it is counted in the previous era, as on the monuments.',
+  previous:
+    'This day comes before day 0, so it is counted in the previous era, as on the monuments.',
 } as const;
 
 export const WAYEB_NOTE = 'The five closing days of the year still belong to its outgoing bearer.';

@@ -51,3 +51,7 @@ export const formatNightLord = (d: number): string => `G${nightLordOf(d)}`;
 /** "west, black". */
 export const formatQuarter = (quarter: Quarter): string =>
   `${quarter.direction}, ${quarter.colour}`;
+
+/** "Friday, 15 June 1990". */
+export const formatDayInFull = (d: number): string =>
+  `${formatWeekday(dateOfDayNumber(d))}, ${formatDay(d)}`;

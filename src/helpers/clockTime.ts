@@ -1,4 +1,8 @@
-const NAMED: Readonly<Record<string, string>> = { noon: '12:00', midday: '12:00', midnight: '00:00' };
+const NAMED: Readonly<Record<string, string>> = {
+  noon: '12:00',
+  midday: '12:00',
+  midnight: '00:00',
+};
 const SHAPE = /^(\d{1,2}?)(?:[:.,h-]?(\d\d)(?::\d\d)?)?(?:h|hrs?)?(?:([ap])\.?m?\.?)?$/;
 
 const two = (n: number): string => String(n).padStart(2, '0');

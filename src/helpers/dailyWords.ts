@@ -8,11 +8,16 @@ export const signPromptsOf = (d: number): SignPrompts => cyclic(SIGN_PROMPTS, si
 export const tonePromptsOf = (d: number): TonePrompts => cyclic(TONE_PROMPTS, toneOf(d) - 1);
 
 /** The action of day d: its sign says what to do, and its tone how. */
-export const actionOf = (d: number): string => `${signPromptsOf(d).action} ${tonePromptsOf(d).manner}`;
+export const actionOf = (d: number): string =>
+  `${signPromptsOf(d).action} ${tonePromptsOf(d).manner}`;
 
 /** The paragraphs of a day's reading. Free users get the first. */
 export function readingOf(d: number, birthDay: number, isPro: boolean): string[] {
   const { reading, question } = signPromptsOf(d);
   if (!isPro) return [reading];
-  return [reading, tonePromptsOf(d).reading, `${ALIGNMENT_PROMPTS[alignmentOf(d, birthDay)]} ${question}`];
+  return [
+    reading,
+    tonePromptsOf(d).reading,
+    `${ALIGNMENT_PROMPTS[alignmentOf(d, birthDay)]} ${question}`,
+  ];
 }

@@ -9,14 +9,17 @@ function parsed(text: string): URL | undefined {
 }
 
 /** The chat-completions address that a typed one stands for, or why it cannot be used. */
-export function readEndpointAddress(text: string): { address: string } | { problem: string } {
+export function readEndpointAddress(text: string): { address?: string; problem?: string } {
   const typed = text.trim();
-  const url = /\s/.test(typed) ? undefined : parsed(typed.includes('://') ? typed : `https://${typed}`);
+  const url = /\s/.test(typed)
+    ? undefined
+    : parsed(typed.includes('://') ? typed : `https://${typed}`);
   if (!url) return { problem: 'Enter the address of your server, starting with https://.' };
   if (url.protocol !== 'https:' && !(url.protocol === 'http:' && LOOPBACK.includes(url.hostname))) {
     return { problem: 'Use https. Plain http works only for this device (localhost).' };
   }
-  if (url.username || url.password) return { problem: 'Put the key in the Key field, not in the address.' };
+  if (url.username || url.password)
+    return { problem: 'Put the key in the Key field, not in the address.' };
 
   const path = url.pathname.replace(/\/+$/, '') || '/v1';
   const full = /\/v\d+$/.test(path) ? `${path}/chat/completions` : path;

@@ -10,7 +10,12 @@ export const dayOfIso = (iso: string): number => dayNumberOf(fromIsoDate(iso));
  * depend on the one that the JavaScript engine cached when it started.
  */
 export function wallCalendar(timeZone: string): (instant: number) => CivilDate {
-  const format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: 'numeric', day: 'numeric' });
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+  });
   return (instant) => {
     const [month = 0, day = 0, year = 0] = (format.format(instant).match(/\d+/g) ?? []).map(Number);
     return { year, month, day };

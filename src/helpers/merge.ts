@@ -23,7 +23,12 @@ export type Rivals<T> = readonly [newest: T, ...older: T[]];
 
 /** Two devices' Readings of one date become one that keeps every reflection, oldest first. */
 export function joinReadings(rivals: Rivals<Reading>): Reading {
-  const texts = new Set(rivals.map(({ reflection }) => reflection).filter(Boolean).reverse());
+  const texts = new Set(
+    rivals
+      .map(({ reflection }) => reflection)
+      .filter(Boolean)
+      .reverse(),
+  );
   return {
     ...rivals[0],
     checkInMood: rivals.find(({ checkInMood }) => checkInMood)?.checkInMood,
@@ -34,4 +39,7 @@ export function joinReadings(rivals: Rivals<Reading>): Reading {
 
 /** The newest Profile, with a time or place that another device holds for the same date. */
 export const joinProfiles = ([newest, ...older]: Rivals<Profile>): Profile =>
-  older.reduce((kept, other) => (other.birthDate === kept.birthDate ? { ...other, ...kept } : kept), newest);
+  older.reduce(
+    (kept, other) => (other.birthDate === kept.birthDate ? { ...other, ...kept } : kept),
+    newest,
+  );

@@ -18,11 +18,21 @@ export function searchPlaces(query: string): Place[] {
     if (!line.includes(first)) continue;
     const [keys = '', name, area, lat, lon, zone] = line.split('\t');
     const [label, areaKey] = gazetteer.areas[Number(area)] ?? [];
-    if (!keys.includes(first) || !rest.every((word) => `${keys}${areaKey}`.includes(word))) continue;
+    if (!keys.includes(first) || !rest.every((word) => `${keys}${areaKey}`.includes(word)))
+      continue;
     const [own = '', ...aliases] = keys.split('|');
-    const rank = [own === phrase, aliases.includes(phrase), own.startsWith(phrase), own.includes(first), true].indexOf(true);
+    const rank = [
+      own === phrase,
+      aliases.includes(phrase),
+      own.startsWith(phrase),
+      own.includes(first),
+      true,
+    ].indexOf(true);
     const tzId = gazetteer.zones[Number(zone)] ?? '';
-    found.push({ rank, place: { name: `${name}, ${label}`, lat: Number(lat), lon: Number(lon), tzId } });
+    found.push({
+      rank,
+      place: { name: `${name}, ${label}`, lat: Number(lat), lon: Number(lon), tzId },
+    });
   }
   return found
     .sort((a, b) => a.rank - b.rank)

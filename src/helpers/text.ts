@@ -1,7 +1,17 @@
 import { formatCount } from '../engine';
 
 const APOSTROPHES = /['`´ʹʻʼʽ‘’‛′＇Ꞌꞌ]/g;
-const PLAIN_LETTERS: Readonly<Record<string, string>> = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe', ð: 'd', þ: 'th' };
+const PLAIN_LETTERS: Readonly<Record<string, string>> = {
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  æ: 'ae',
+  œ: 'oe',
+  ð: 'd',
+  þ: 'th',
+};
 
 /** Text with one kind of apostrophe and no accents or invisible marks. */
 export const unaccented = (text: string): string =>

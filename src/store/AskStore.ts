@@ -37,7 +37,13 @@ export class AskStore {
     private readonly peers: Peers,
     private readonly services: Services,
   ) {
-    makeObservable(this, { typed: observable, pending: observable, problem: observable, quota: observable.ref, type: action });
+    makeObservable(this, {
+      typed: observable,
+      pending: observable,
+      problem: observable,
+      quota: observable.ref,
+      type: action,
+    });
   }
 
   get questionsLeft(): number {
@@ -59,7 +65,8 @@ export class AskStore {
   async send(): Promise<'paywall' | undefined> {
     const { pro, today } = this.peers;
     const question = this.typed.trim();
-    if (!question || this.pending !== undefined || overLimit(question, QUESTION_LIMIT)) return undefined;
+    if (!question || this.pending !== undefined || overLimit(question, QUESTION_LIMIT))
+      return undefined;
     today.refresh();
     if (!pro.isPro && this.questionsLeft === 0) return 'paywall';
 
@@ -69,7 +76,13 @@ export class AskStore {
     });
     try {
       const answer = await this.answer(question);
-      await this.shelf.save({ ...answer, id: uuid.v4(), date: today.iso, question, createdAt: timestamp(this.services.clock) });
+      await this.shelf.save({
+        ...answer,
+        id: uuid.v4(),
+        date: today.iso,
+        question,
+        createdAt: timestamp(this.services.clock),
+      });
       if (!pro.isPro) await this.spend();
       runInAction(() => this.typed.trim() === question && this.type(''));
     } catch (error) {
@@ -91,7 +104,9 @@ export class AskStore {
       return endpoint ? remoteModel(endpoint)(prompt, signal) : '';
     });
     return answerQuestion({ question, chart: birth.chart, today: today.dayNumber }, [
-      ...(systemAi && settings.aiStatus === 'Available' ? [aiSource('system-ai', systemAi.model)] : []),
+      ...(systemAi && settings.aiStatus === 'Available'
+        ? [aiSource('system-ai', systemAi.model)]
+        : []),
       ...(settings.values.remoteAiEnabled ? [remote] : []),
     ]);
   }

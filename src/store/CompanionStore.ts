@@ -14,7 +14,10 @@ export class CompanionStore {
   }
 
   /** Adds a Companion, or changes the given one. */
-  async save(details: Pick<Companion, 'label' | 'birthDate'>, existing?: Saved<Companion>): Promise<void> {
+  async save(
+    details: Pick<Companion, 'label' | 'birthDate'>,
+    existing?: Saved<Companion>,
+  ): Promise<void> {
     const now = timestamp(this.clock);
     const { id = uuid.v4(), createdAt = now, revisions } = existing ?? {};
     await this.shelf.save({ ...details, id, createdAt, updatedAt: now }, revisions);

@@ -37,7 +37,9 @@ export class Daybook {
     private readonly cloud: CloudLink,
   ) {
     const { billing, clock, secrets, storage, systemAi } = services;
-    const archive = new Archive(storage, (key, why) => runInAction(() => this.unreadable.set(key, why)));
+    const archive = new Archive(storage, (key, why) =>
+      runInAction(() => this.unreadable.set(key, why)),
+    );
     const profiles = new Shelf(archive, PROFILE_KIND);
     this.archive = archive;
     this.profiles = profiles;
@@ -45,7 +47,12 @@ export class Daybook {
     this.pro = new ProStore(billing, secrets, archive);
     this.settings = new SettingsStore(archive, secrets, systemAi);
     this.birth = new BirthStore(profiles, this.pro, clock);
-    this.practice = new PracticeStore(new Shelf(archive, READING_KIND), new DraftStore(archive), this.today, clock);
+    this.practice = new PracticeStore(
+      new Shelf(archive, READING_KIND),
+      new DraftStore(archive),
+      this.today,
+      clock,
+    );
     this.companions = new CompanionStore(new Shelf(archive, COMPANION_KIND), clock);
     this.ask = new AskStore(new Shelf(archive, MESSAGE_KIND), this, services);
     this.shelves = [profiles, this.practice.shelf, this.companions.shelf, this.ask.shelf];
@@ -56,7 +63,13 @@ export class Daybook {
   async open(): Promise<void> {
     const folders = await this.archive.folders();
     this.shelves.forEach((shelf) => shelf.open(folders));
-    await Promise.all([this.pro.open(), this.settings.open(), this.profiles.load(), this.ask.open(), this.practice.drafts.open(folders)]);
+    await Promise.all([
+      this.pro.open(),
+      this.settings.open(),
+      this.profiles.load(),
+      this.ask.open(),
+      this.practice.drafts.open(folders),
+    ]);
     await this.practice.loadCurrent();
   }
 

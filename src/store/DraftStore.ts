@@ -44,6 +44,8 @@ export class DraftStore {
         : problemOf(this.archive.replace(FOLDER + date, draftSchema, draft)));
     } while (draft !== this.byDate.get(date));
     this.writing.delete(date);
-    runInAction(() => (problem && draft ? this.problems.set(date, problem) : this.problems.delete(date)));
+    runInAction(() =>
+      problem && draft ? this.problems.set(date, problem) : this.problems.delete(date),
+    );
   }
 }

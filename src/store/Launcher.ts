@@ -8,9 +8,8 @@ import { WidgetFeed } from './WidgetFeed';
 
 /** Opens the user's data, and wipes it. */
 export class Launcher {
+  /** Undefined before the first attempt, and when storage could not be read at all. */
   daybook: Daybook | undefined = undefined;
-  /** Storage could not be read at all. */
-  failed = false;
   /** Counts the Daybooks opened, so that the screens start afresh with each. */
   opened = 0;
   /** The work that follows a launch in the background. */
@@ -22,16 +21,18 @@ export class Launcher {
   constructor(readonly services: Services) {
     this.cloud = new CloudLink(services.cloud, services.secrets);
     this.widgets = new WidgetFeed(services.widgets, services.clock);
-    makeObservable(this, { daybook: observable.ref, failed: observable, opened: observable });
+    makeObservable(this, { daybook: observable.ref, opened: observable });
   }
 
   async open(): Promise<void> {
     this.daybook?.stop();
     const daybook = new Daybook(this.services, this.cloud);
-    const ok = await daybook.open().then(() => true, () => false);
+    const ok = await daybook.open().then(
+      () => true,
+      () => false,
+    );
     runInAction(() => {
       this.daybook = ok ? daybook : undefined;
-      this.failed = !ok;
       this.opened++;
     });
     if (!ok) return;
@@ -52,7 +53,11 @@ export class Launcher {
       await this.cloud.oweWipe();
       this.daybook?.stop();
       await this.daybook?.archive.erase();
-      await Promise.all([...WIPED_SECRETS.map((name) => secrets.remove(name)), this.widgets.clear(), sharing.forget()]);
+      await Promise.all([
+        ...WIPED_SECRETS.map((name) => secrets.remove(name)),
+        this.widgets.clear(),
+        sharing.forget(),
+      ]);
       this.notices.say('All data on this device is wiped.');
     } catch {
       this.notices.say('The wipe did not finish, so some data may be left. Please try again.');

@@ -52,7 +52,10 @@ export class PracticeStore {
   /** Drafts left on other days, newest first. */
   get unfinishedDates(): string[] {
     const dates = [...this.drafts.byDate.keys()];
-    return dates.filter((date) => date !== this.today.iso && this.hasChanges(date)).sort().reverse();
+    return dates
+      .filter((date) => date !== this.today.iso && this.hasChanges(date))
+      .sort()
+      .reverse();
   }
 
   /** Reads the Readings that Home can show. */
@@ -73,7 +76,15 @@ export class PracticeStore {
   formOn(date: string): Draft {
     const reading = this.readingOn(date);
     const { checkInMood, actionDone, reflection } = reading ?? BLANK;
-    return this.drafts.byDate.get(date) ?? { date, checkInMood, actionDone, reflection, revisions: reading?.revisions ?? [] };
+    return (
+      this.drafts.byDate.get(date) ?? {
+        date,
+        checkInMood,
+        actionDone,
+        reflection,
+        revisions: reading?.revisions ?? [],
+      }
+    );
   }
 
   hasChanges(date: string): boolean {
@@ -82,18 +93,25 @@ export class PracticeStore {
 
   edit(date: string, patch: Partial<CheckIn>): void {
     const draft = { ...this.formOn(date), ...patch };
-    void this.drafts.put(date, sameCheckIn(draft, this.readingOn(date) ?? BLANK) ? undefined : draft);
+    void this.drafts.put(
+      date,
+      sameCheckIn(draft, this.readingOn(date) ?? BLANK) ? undefined : draft,
+    );
   }
 
   /** Saves a date's form as its Reading. A second call while the first runs joins it. */
   complete(date: string): Promise<void> {
-    const running = this.completing.get(date) ?? this.saveForm(date).finally(() => this.completing.delete(date));
+    const running =
+      this.completing.get(date) ?? this.saveForm(date).finally(() => this.completing.delete(date));
     this.completing.set(date, running);
     return running;
   }
 
   async rewrite(reading: Saved<Reading>, reflection: string): Promise<void> {
-    await this.shelf.save({ ...reading, reflection, updatedAt: timestamp(this.clock) }, reading.revisions);
+    await this.shelf.save(
+      { ...reading, reflection, updatedAt: timestamp(this.clock) },
+      reading.revisions,
+    );
   }
 
   async remove(reading: Saved<Reading>): Promise<void> {
@@ -112,10 +130,20 @@ export class PracticeStore {
     if (existing && !this.hasChanges(date)) return;
 
     const now = timestamp(this.clock);
-    const { id = uuid.v4(), completedAt = now, actionText = actionOf(dayOfIso(date)) } = existing ?? {};
-    const revision = await this.shelf.save({ ...form, id, actionText, completed: true, completedAt, updatedAt: now }, form.revisions);
+    const {
+      id = uuid.v4(),
+      completedAt = now,
+      actionText = actionOf(dayOfIso(date)),
+    } = existing ?? {};
+    const revision = await this.shelf.save(
+      { ...form, id, actionText, completed: true, completedAt, updatedAt: now },
+      form.revisions,
+    );
     // Anything typed during the save stays a draft, on top of what was saved.
     const latest = this.drafts.byDate.get(date);
-    await this.drafts.put(date, latest && !sameCheckIn(latest, form) ? { ...latest, revisions: [revision] } : undefined);
+    await this.drafts.put(
+      date,
+      latest && !sameCheckIn(latest, form) ? { ...latest, revisions: [revision] } : undefined,
+    );
   }
 }

@@ -35,7 +35,10 @@ export class ProStore {
   }
 
   async open(): Promise<void> {
-    const cached = unsealOrNothing(await this.secrets.get(CACHE).catch(() => null), entitlementSchema);
+    const cached = unsealOrNothing(
+      await this.secrets.get(CACHE).catch(() => null),
+      entitlementSchema,
+    );
     runInAction(() => (this.entitlement = cached));
   }
 
@@ -62,7 +65,9 @@ export class ProStore {
     const result = await this.billing.restore().catch(() => undefined);
     if (!result) return failed('The store could not be reached. Nothing has changed.');
     await this.keep(result);
-    return result.isPro ? { ok: true, message: 'Pro is restored.' } : failed('There is no active purchase to restore.');
+    return result.isPro
+      ? { ok: true, message: 'Pro is restored.' }
+      : failed('There is no active purchase to restore.');
   }
 
   async endTestPurchase(): Promise<void> {
@@ -72,6 +77,8 @@ export class ProStore {
   private async keep(entitlement: Entitlement): Promise<void> {
     runInAction(() => (this.entitlement = entitlement));
     // It waits its turn so that it cannot land after a wipe. A lost cache is fetched again.
-    await this.archive.take(() => this.secrets.set(CACHE, seal(entitlement))).catch(() => undefined);
+    await this.archive
+      .take(() => this.secrets.set(CACHE, seal(entitlement)))
+      .catch(() => undefined);
   }
 }

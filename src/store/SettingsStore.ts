@@ -3,7 +3,13 @@ import type { SystemAi } from '../services/answers/languageModel';
 import type { Archive } from '../services/storage/Archive';
 import { seal, unsealOrNothing } from '../services/storage/envelope';
 import type { SecretStore } from '../services/storage/keyValue';
-import { endpointSchema, settingsSchema, type AiStatus, type Endpoint, type Settings } from '../types/records';
+import {
+  endpointSchema,
+  settingsSchema,
+  type AiStatus,
+  type Endpoint,
+  type Settings,
+} from '../types/records';
 
 const KEY = 'settings';
 const ENDPOINT = 'maya.endpoint';
@@ -37,7 +43,10 @@ export class SettingsStore {
   }
 
   async endpoint(): Promise<Endpoint | undefined> {
-    return unsealOrNothing(await this.archive.take(() => this.secrets.get(ENDPOINT)), endpointSchema);
+    return unsealOrNothing(
+      await this.archive.take(() => this.secrets.get(ENDPOINT)),
+      endpointSchema,
+    );
   }
 
   async turnOnRemoteAi(endpoint: Endpoint): Promise<void> {

@@ -54,7 +54,10 @@ export class Shelf<T> {
       if (from > 0) await breathe();
       await this.archive.take(async (turn) => {
         const batch = missing.slice(from, from + BATCH).filter((name) => !this.records.has(name));
-        const found = await turn.readMany(batch.map((name) => this.kind.folder + name), this.kind.lineageSchema);
+        const found = await turn.readMany(
+          batch.map((name) => this.kind.folder + name),
+          this.kind.lineageSchema,
+        );
         for (const name of batch) {
           const lineage = found.get(this.kind.folder + name);
           if (lineage?.versions.length === 0) await this.bury(turn, name, lineage);
@@ -71,7 +74,10 @@ export class Shelf<T> {
   async save(record: T, replacing: readonly string[] = []): Promise<string> {
     const revision = uuid.v4();
     // Parsing drops any field that is not the record's own, and refuses one that would not load.
-    const change = this.kind.lineageSchema.parse({ versions: [{ revision, record }], retired: replacing });
+    const change = this.kind.lineageSchema.parse({
+      versions: [{ revision, record }],
+      retired: replacing,
+    });
     await this.commit(this.kind.nameOf(record), change);
     return revision;
   }
@@ -82,13 +88,17 @@ export class Shelf<T> {
 
   /** Takes in another device's records, and gives back all that either side knows. */
   async exchange(theirs: Lineages<T>): Promise<Lineages<T>> {
-    const names = [...new Set([...this.names, ...this.deletedNames, ...Object.keys(theirs)])].sort();
+    const names = [
+      ...new Set([...this.names, ...this.deletedNames, ...Object.keys(theirs)]),
+    ].sort();
     const merged: Lineages<T> = {};
     for (let from = 0; from < names.length; from += BATCH) {
       if (from > 0) await breathe();
       const batch = names.slice(from, from + BATCH);
       const keys = batch.flatMap((name) => this.keysOf(name));
-      const stored = await this.archive.take((turn) => turn.readMany(keys, this.kind.lineageSchema));
+      const stored = await this.archive.take((turn) =>
+        turn.readMany(keys, this.kind.lineageSchema),
+      );
       for (const name of batch) {
         const ours = mergeLineages(...this.keysOf(name).map((key) => stored.get(key)));
         const both = mergeLineages(ours, theirs[name]);
@@ -110,7 +120,11 @@ export class Shelf<T> {
     const [live, deleted] = this.keysOf(name);
     const { lineageSchema } = this.kind;
     return this.archive.take(async (turn) => {
-      const lineage = mergeLineages(await turn.read(live, lineageSchema), await turn.read(deleted, lineageSchema), change);
+      const lineage = mergeLineages(
+        await turn.read(live, lineageSchema),
+        await turn.read(deleted, lineageSchema),
+        change,
+      );
       // This one write decides the change. For a deletion it also frees the text's space.
       await turn.write(live, lineage);
       const record = this.resolve(lineage);
@@ -140,7 +154,12 @@ export class Shelf<T> {
     const [first, ...others] = versions
       .map(({ record }) => record)
       .sort((a, b) => Date.parse(this.kind.changedAt(b)) - Date.parse(this.kind.changedAt(a)));
-    return first && { ...this.kind.join([first, ...others]), revisions: versions.map(({ revision }) => revision) };
+    return (
+      first && {
+        ...this.kind.join([first, ...others]),
+        revisions: versions.map(({ revision }) => revision),
+      }
+    );
   }
 }
 

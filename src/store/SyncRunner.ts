@@ -37,13 +37,16 @@ export class SyncRunner {
   async run(): Promise<void> {
     if (!this.isOn) return;
     runInAction(() => (this.state = 'syncing'));
-    const state = await this.link.use((cloud) => this.exchange(cloud)).catch(() => 'unreachable' as const);
+    const state = await this.link
+      .use((cloud) => this.exchange(cloud))
+      .catch(() => 'unreachable' as const);
     runInAction(() => (this.state = state));
   }
 
   private async exchange(cloud: SyncStore): Promise<SyncState> {
     const pulled = await cloud.pull();
-    const opened = pulled === null ? { data: {} as Snapshot } : unseal(pulled, this.snapshotSchema());
+    const opened =
+      pulled === null ? { data: {} as Snapshot } : unseal(pulled, this.snapshotSchema());
     if ('unreadable' in opened) return opened.unreadable;
 
     const merged: Snapshot = {};
@@ -59,8 +62,13 @@ export class SyncRunner {
   private snapshotSchema(): z.ZodMiniType<Snapshot> {
     const folders = this.shelves.map(({ kind }) => {
       const named = (lineages: Lineages<unknown>): boolean =>
-        Object.entries(lineages).every(([name, { versions }]) => versions.every(({ record }) => kind.nameOf(record) === name));
-      return [kind.folder, z.record(z.string(), kind.lineageSchema).check(z.refine(named))] as const;
+        Object.entries(lineages).every(([name, { versions }]) =>
+          versions.every(({ record }) => kind.nameOf(record) === name),
+        );
+      return [
+        kind.folder,
+        z.record(z.string(), kind.lineageSchema).check(z.refine(named)),
+      ] as const;
     });
     return z.object(Object.fromEntries(folders));
   }

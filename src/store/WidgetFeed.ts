@@ -21,7 +21,9 @@ export class WidgetFeed {
       (day) => {
         if (!day) return;
         // A widget that cannot be written is tried again at the next launch or midnight.
-        this.queue(async () => this.widgets?.publish(this.clock.now(), today.timeZone)).catch(() => undefined);
+        this.queue(async () => this.widgets?.publish(this.clock.now(), today.timeZone)).catch(
+          () => undefined,
+        );
       },
       { fireImmediately: true },
     );

@@ -1,6 +1,15 @@
 import * as z from 'zod/mini';
 import { joinProfiles, joinReadings, type Lineage, type Rivals } from '../helpers/merge';
-import { askMessageSchema, companionSchema, profileSchema, readingSchema, type AskMessage, type Companion, type Profile, type Reading } from '../types/records';
+import {
+  askMessageSchema,
+  companionSchema,
+  profileSchema,
+  readingSchema,
+  type AskMessage,
+  type Companion,
+  type Profile,
+  type Reading,
+} from '../types/records';
 
 /** A kind of record that syncs. */
 export interface RecordKind<T> {
@@ -20,7 +29,8 @@ const lineageOf = <T>(record: z.ZodMiniType<T>): z.ZodMiniType<Lineage<T>> =>
   });
 
 const byUpdate = ({ updatedAt }: { updatedAt: string }): string => updatedAt;
-const byCreation = ({ createdAt, id }: { createdAt: string; id: string }): string => `${createdAt}_${id}`;
+const byCreation = ({ createdAt, id }: { createdAt: string; id: string }): string =>
+  `${createdAt}_${id}`;
 const newest = <T>([first]: Rivals<T>): T => first;
 
 export const OWN_PROFILE = 'me';

@@ -14,7 +14,10 @@ describe.each(Object.entries(PUBLISHED_DAYS))('%s', (_source, table) => {
     const cells = row.split(' | ');
     const [date, longCount] = cells;
     const d = date === '-' ? days(longCount) : onDate(date);
-    const ours = [date, ...['longCount', 'daySign', 'haab', 'nightLord'].map((id) => pillarValue(id, d))];
+    const ours = [
+      date,
+      ...['longCount', 'daySign', 'haab', 'nightLord'].map((id) => pillarValue(id, d)),
+    ];
     expect(ours.map((value, i) => (cells[i] === '-' ? '-' : value))).toEqual(cells);
   });
 });
@@ -22,10 +25,34 @@ describe.each(Object.entries(PUBLISHED_DAYS))('%s', (_source, table) => {
 describe('819-day stations', () => {
   // Lounsbury and Van Laningham are quoted from github.com/kitsuyui/hyper-calendar.
   test.each([
-    ['the base (Van Laningham, MacLeod and Kinsman)', 0, 3, '12.19.19.17.17 (previous era)', "1 Kaban 5 Kumk'u"],
-    ['Palenque, Temple of the Cross (Lounsbury)', days('12.19.13.4.0') - ERA, 20, '12.19.13.3.0 (previous era)', "1 Ajaw 18 Sotz'"],
-    ['Quirigua Stela K (Morley 1915, pp. 213-214)', days('9.18.15.0.0'), 210, '9.18.14.7.10', "1 Ok 18 K'ayab"],
-    ['Palenque, House A Pier A (Stuart 2014)', days('9.11.15.11.11'), 0, '9.11.15.11.11', '1 Chuwen 19 Pop'],
+    [
+      'the base (Van Laningham, MacLeod and Kinsman)',
+      0,
+      3,
+      '12.19.19.17.17 (previous era)',
+      "1 Kaban 5 Kumk'u",
+    ],
+    [
+      'Palenque, Temple of the Cross (Lounsbury)',
+      days('12.19.13.4.0') - ERA,
+      20,
+      '12.19.13.3.0 (previous era)',
+      "1 Ajaw 18 Sotz'",
+    ],
+    [
+      'Quirigua Stela K (Morley 1915, pp. 213-214)',
+      days('9.18.15.0.0'),
+      210,
+      '9.18.14.7.10',
+      "1 Ok 18 K'ayab",
+    ],
+    [
+      'Palenque, House A Pier A (Stuart 2014)',
+      days('9.11.15.11.11'),
+      0,
+      '9.11.15.11.11',
+      '1 Chuwen 19 Pop',
+    ],
   ])('%s', (_source, d, since, longCount, round) => {
     const station = engine.stationOf(d);
     expect(d - station).toBe(since);

@@ -1,7 +1,7 @@
 // Published days, by source. A row is: date | Long Count | Tzolk'in | Haab' | Night Lord, with a
 // dash where the source is silent. The table was compiled by a model.
 export const PUBLISHED_DAYS = {
-  "S. G. Morley, An Introduction to the Study of the Maya Hieroglyphs (1915)": `
+  'S. G. Morley, An Introduction to the Study of the Maya Hieroglyphs (1915)': `
     - | 9.14.13.4.17 | 12 Kaban | 5 K'ayab | -
     - | 9.15.6.14.6 | 6 Kimi | 4 Sek | -
     - | 9.0.0.0.0 | 8 Ajaw | 13 Keh | -
@@ -111,7 +111,7 @@ export const PUBLISHED_DAYS = {
     - | 9.16.13.4.17 | 8 Kaban | 5 Yaxk'in | -
     - | 9.16.15.0.0 | 7 Ajaw | 18 Pop | -
   `,
-  "Pitts 2009, pp. 92 and 99, as quoted in github.com/antonsoo/horologium": `
+  'Pitts 2009, pp. 92 and 99, as quoted in github.com/antonsoo/horologium': `
     2004-01-01 | 12.19.10.16.3 | - | - | G8
     2004-01-02 | 12.19.10.16.4 | - | - | G9
     2004-01-03 | 12.19.10.16.5 | - | - | G1
@@ -123,7 +123,7 @@ export const PUBLISHED_DAYS = {
     2004-01-09 | 12.19.10.16.11 | - | - | G7
     0674-07-05 | 9.12.2.0.16 | - | - | G7
   `,
-  "mayaglyphs.org: Quirigua Stelae A, D and F, and the Glyph G overview": `
+  'mayaglyphs.org: Quirigua Stelae A, D and F, and the Glyph G overview': `
     - | 9.16.13.4.17 | 8 Kaban | 5 Yaxk'in | G7
     - | 9.17.5.0.0 | 6 Ajaw | 13 K'ayab | G9
     - | 9.14.13.4.17 | 12 Kaban | 5 K'ayab | -
@@ -136,7 +136,7 @@ export const PUBLISHED_DAYS = {
     - | 9.15.0.0.10 | - | - | G1
     - | 9.15.0.0.11 | - | - | G2
   `,
-  "Thompson 1950, appendix II: highland counts and the fall of Tenochtitlan": `
+  'Thompson 1950, appendix II: highland counts and the fall of Tenochtitlan': `
     1940-03-11 | - | 6 Kaban | - | -
     1940-11-26 | - | 6 Kaban | - | -
     1927-03-16 | - | 7 Ben | - | -
@@ -189,7 +189,7 @@ export const PUBLISHED_DAYS = {
     2025-06-18 | - | 3 Ik' | - | -
     2025-10-14 | - | 4 Ajaw | 18 Yax | -
   `,
-  "diagnosis2012.co.uk/dspell.htm": `
+  'diagnosis2012.co.uk/dspell.htm': `
     2005-07-23 | - | 13 Eb | - | -
   `,
   "Wikipedia, K'atun": `

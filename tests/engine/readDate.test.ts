@@ -97,7 +97,7 @@ test('every form in which the app prints a day reads back as that day', () => {
       const date = oracleDate(d);
       for (const text of [
         formatDate(date),
-        `${engine.formatWeekday(date)}, ${formatDate(date)}`,
+        engine.formatDayInFull(d),
         `${formatDate(engine.julianOfJdn(engine.jdnOf(date)))} (Julian)`,
         engine.formatLongCount(d),
         engine.toIsoDate(date),
@@ -151,7 +151,9 @@ describe('the Day, Month and Year fields', () => {
     [['31', '12', '3115', 'BCE'], 'year', 'Too early'],
     [['15', '6', '90'], 'year', '1990 or 90 CE?'],
   ])('refuse %j', (fields, field, cause) => {
-    expect(read(...fields).faults).toMatchObject([{ field, message: expect.stringContaining(cause) }]);
+    expect(read(...fields).faults).toMatchObject([
+      { field, message: expect.stringContaining(cause) },
+    ]);
   });
 
   test('any stored year goes back into its field without a question', () => {
@@ -159,7 +161,9 @@ describe('the Day, Month and Year fields', () => {
       fc.property(anyDay, (d) => {
         const date = oracleDate(d);
         const era = date.year < 1 ? 'BCE' : 'CE';
-        expect(read(`${date.day}`, `${date.month}`, engine.yearFieldText(date.year), era)).toEqual({ date });
+        expect(read(`${date.day}`, `${date.month}`, engine.yearFieldText(date.year), era)).toEqual({
+          date,
+        });
       }),
     );
   });

@@ -49,7 +49,8 @@ function redo({ opening, steps }, given) {
 const tzolkin = (n) => `${n.tone} ${engine.SIGNS[n.sign].name}`;
 const haab = (n) => `${n.haabDay} ${engine.HAAB_MONTHS[n.haabMonth].name}`;
 const longCount = (n) =>
-  [n["b'ak'tun"], n["k'atun"], n.tun, n.winal, n["k'in"]].join('.') + ('n' in n ? ' (previous era)' : '');
+  [n["b'ak'tun"], n["k'atun"], n.tun, n.winal, n["k'in"]].join('.') +
+  ('n' in n ? ' (previous era)' : '');
 
 const READ_OFF = {
   longCount,
@@ -62,7 +63,8 @@ const READ_OFF = {
   station819: (n) => `${n.since} day${n.since === 1 ? '' : 's'} since the station`,
 };
 
-const given = ({ year, month, day }) => (year < 1 ? { BCE: 1 - year, month, day } : { year, month, day });
+const given = ({ year, month, day }) =>
+  year < 1 ? { BCE: 1 - year, month, day } : { year, month, day };
 
 test.each(engine.PILLAR_IDS)('the working of %s can be redone and ends at its value', (id) => {
   fc.assert(

@@ -10,7 +10,11 @@ const FRAME = roundedBox(-13, -13, 126, 126, 38);
 
 const PEDESTAL: readonly Shape[] = [
   {
-    d: [roundedBox(-9, 106, 44, 40, 17), roundedBox(65, 106, 44, 40, 17), roundedBox(35, 106, 30, 42, 12)].join(''),
+    d: [
+      roundedBox(-9, 106, 44, 40, 17),
+      roundedBox(65, 106, 44, 40, 17),
+      roundedBox(35, 106, 30, 42, 12),
+    ].join(''),
     fill: 'band',
     stroke: OUTLINE,
   },

@@ -35,7 +35,9 @@ export function numeralDrawing(n: number, upright = false): Drawing {
   });
   const barPaths = Array.from({ length: bars }, (_, i) => {
     const at = firstBar + i * PITCH;
-    return upright ? roundedBox(at, 0, THICKNESS, LENGTH, 6) : roundedBox(0, at, LENGTH, THICKNESS, 6);
+    return upright
+      ? roundedBox(at, 0, THICKNESS, LENGTH, 6)
+      : roundedBox(0, at, LENGTH, THICKNESS, 6);
   });
   return {
     box: upright ? [0, 0, depth, LENGTH] : [0, 0, LENGTH, depth],

@@ -1,11 +1,4 @@
-import {
-  dropOrdinals,
-  eraOfWord,
-  joinEras,
-  monthOfWord,
-  weekdayOfWord,
-  type Era,
-} from './words';
+import { dropOrdinals, eraOfWord, joinEras, monthOfWord, weekdayOfWord, type Era } from './words';
 
 export interface DateTokens {
   /** Runs of digits, in the order typed. */
@@ -25,7 +18,10 @@ const CLOCK =
 
 /** Sorts tidied text into numbers and known words, or says which word is not understood. */
 export function dateTokens(text: string): DateTokens | { readonly problem: string } {
-  const plain = dropOrdinals(joinEras(text.replace(CLOCK, ''))).replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3');
+  const plain = dropOrdinals(joinEras(text.replace(CLOCK, ''))).replace(
+    /^(\d{4})(\d\d)(\d\d)$/,
+    '$1 $2 $3',
+  );
   const tokens: DateTokens = { numbers: [] };
   for (const word of plain.match(/\d+|[^\d\s.,;/\\_()'’"“”-]+/g) ?? []) {
     const month = monthOfWord(word);

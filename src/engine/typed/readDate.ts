@@ -30,7 +30,8 @@ const looksLikeYear = (digits: string): boolean => digits.length > 2 || Number(d
 function arrangements({ numbers, month, eraLeads }: DateTokens): Arrangement[] {
   const [a = '', b = '', c = ''] = numbers;
   const yearFirst = (looksLikeYear(a) || eraLeads) && !looksLikeYear(numbers.at(-1) ?? '');
-  if (month !== undefined) return [yearFirst ? { year: a, month, day: b } : { day: a, month, year: b }];
+  if (month !== undefined)
+    return [yearFirst ? { year: a, month, day: b } : { day: a, month, year: b }];
   if (yearFirst) return [{ year: a, month: Number(b), day: c }];
   const dayFirst = { day: a, month: Number(b), year: c };
   const monthFirst = { month: Number(a), day: b, year: c };
@@ -53,7 +54,10 @@ function settle(candidates: readonly DateReading[], weekday: number | undefined)
 
   const choices = distinct.filter((date) => weekday === undefined || weekdayOf(date) === weekday);
   const [date, other] = choices;
-  if (!date) return { problem: `The weekday does not fit: ${formatDate(first)} is a ${formatWeekday(first)}.` };
+  if (!date)
+    return {
+      problem: `The weekday does not fit: ${formatDate(first)} is a ${formatWeekday(first)}.`,
+    };
   return other ? { problem: askWhich(choices.map(formatDate)), choices } : { date };
 }
 
@@ -81,7 +85,9 @@ export function readDate(text: string): DateReading {
     return checked({ year: Number(iso[1]) || 0, month, day }, tokens.julian);
   }
   if (/^-|[a-z\d,] -\d+$|\/-\d+$/.test(typed)) {
-    return { problem: 'For an early year write BCE, as in 11 August 3114 BCE, or use -3113-08-11.' };
+    return {
+      problem: 'For an early year write BCE, as in 11 August 3114 BCE, or use -3113-08-11.',
+    };
   }
 
   const candidates = arrangements(tokens).flatMap(({ day, month, year }) =>

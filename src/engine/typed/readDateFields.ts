@@ -17,7 +17,8 @@ export interface FieldFault extends DateFault {
   readonly years?: readonly number[];
 }
 
-export type FieldsReading = { readonly date: CivilDate } | { readonly faults: readonly FieldFault[] };
+export type FieldsReading =
+  { readonly date: CivilDate } | { readonly faults: readonly FieldFault[] };
 
 const bare = (text: string): string => tidy(text).replace(/[.,/-]$/, '');
 
@@ -30,7 +31,9 @@ function readDay(text: string): number | FieldFault {
 function readMonth(text: string): number | FieldFault {
   const word = bare(text);
   const month = /^\d{1,3}$/.test(word) ? Number(word) : monthOfWord(word);
-  return month ?? { field: 'month', message: 'Enter the month as a name or a number from 1 to 12.' };
+  return (
+    month ?? { field: 'month', message: 'Enter the month as a name or a number from 1 to 12.' }
+  );
 }
 
 function readYear(text: string, era: Era): number | FieldFault {

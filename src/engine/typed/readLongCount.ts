@@ -15,13 +15,17 @@ export function readLongCount(text: string): LongCountReading | undefined {
 
   const numbers = (digits.match(/\d+/g) ?? []).map(Number);
   if (numbers.length !== PLACES.length) {
-    return { problem: `A Long Count has five places, as in 9.8.9.13.0. This has ${numbers.length}.` };
+    return {
+      problem: `A Long Count has five places, as in 9.8.9.13.0. This has ${numbers.length}.`,
+    };
   }
   const [baktun = 0, katun = 0, tun = 0, winal = 0, kin = 0] = numbers;
   const count = { baktun, katun, tun, winal, kin };
   const over = PLACES.find(({ id, base }) => count[id] >= base);
   if (over) {
-    return { problem: `The ${over.name} runs 0 to ${over.base - 1}, so it cannot be ${count[over.id]}.` };
+    return {
+      problem: `The ${over.name} runs 0 to ${over.base - 1}, so it cannot be ${count[over.id]}.`,
+    };
   }
   const previousEra = digits !== typed;
   const dayNumber = dayNumberOfLongCount(count, previousEra);

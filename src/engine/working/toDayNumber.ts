@@ -56,8 +56,7 @@ export function sheetToDayNumber(date: CivilDate): Sheet {
     result: daysInMarchMonths(m),
   });
   sheet.write({
-    explanation:
-      'Count the leap days: one every 4 years, less one every 100, plus one every 400.',
+    explanation: 'Count the leap days: one every 4 years, less one every 100, plus one every 400.',
     symbol: 'leapDays',
     formula: '⌊y ÷ 4⌋ − ⌊y ÷ 100⌋ + ⌊y ÷ 400⌋',
     result: leapDaysIn(y),
@@ -76,7 +75,8 @@ export function sheetToDayNumber(date: CivilDate): Sheet {
     symbol: 'd',
     formula: `JDN − ${GMT_CORRELATION}`,
     result: d,
-    meaning: d === 0 ? 'day 0 itself' : `${formatDays(Math.abs(d))} ${d < 0 ? 'before' : 'after'} day 0`,
+    meaning:
+      d === 0 ? 'day 0 itself' : `${formatDays(Math.abs(d))} ${d < 0 ? 'before' : 'after'} day 0`,
   });
   return sheet;
 }

@@ -12,24 +12,40 @@ export interface Prompt {
 }
 
 /** Questions that get a refusal or a pointer, or that need more than the chart, which is all a prompt holds. */
-const BEYOND_THE_CHART: readonly Topic[] = ['distress', 'advice', 'prediction', 'otherDate', 'otherSign', 'compatibility', 'birthTime', 'differ', 'today', 'returns'];
+const BEYOND_THE_CHART: readonly Topic[] = [
+  'distress',
+  'advice',
+  'prediction',
+  'otherDate',
+  'otherSign',
+  'compatibility',
+  'birthTime',
+  'differ',
+  'today',
+  'returns',
+];
 
 /** Whether a question can be answered from the unlocked facts alone. */
 export const suitsAi = ({ topic, pillars }: Intent, chart: Chart): boolean =>
-  !BEYOND_THE_CHART.includes(topic) && !chart.pillars.some(({ id, locked }) => locked && pillars.includes(id));
+  !BEYOND_THE_CHART.includes(topic) &&
+  !chart.pillars.some(({ id, locked }) => locked && pillars.includes(id));
 
 /** The question and the unlocked facts. As JSON, the question cannot pass for one of the facts. */
 export function promptFor(question: string, chart: Chart): Prompt {
   const chartFacts = Object.fromEntries(
     openPillars(chart).map(({ title, value, details }) => [
       title,
-      Object.fromEntries([['value', value], ...details.map((detail) => [detail.label, detail.value])]),
+      Object.fromEntries([
+        ['value', value],
+        ...details.map((detail) => [detail.label, detail.value]),
+      ]),
     ]),
   );
   return { instructions: AI_INSTRUCTIONS, message: JSON.stringify({ chartFacts, question }) };
 }
 
-const REFUSAL = /^(?:(?:i['’]m |i am )?sorry|i apologi[sz]e)?[,.]? ?(?:but )?i(?: can(?:not|['’]t)| won['’]t|(?:['’]m| am) (?:unable|not able) to) (?:help|assist|answer|comply|fulfil)/i;
+const REFUSAL =
+  /^(?:(?:i['’]m |i am )?sorry|i apologi[sz]e)?[,.]? ?(?:but )?i(?: can(?:not|['’]t)| won['’]t|(?:['’]m| am) (?:unable|not able) to) (?:help|assist|answer|comply|fulfil)/i;
 
 /** An AI's text as a reply; nothing if it is empty, too long or a refusal. */
 export function acceptedReply(text: string, chart: Chart): Reply | 'ungrounded' | undefined {
@@ -47,5 +63,9 @@ export function acceptedReply(text: string, chart: Chart): Reply | 'ungrounded' 
     return quoted || answer.includes(value) || answer.toLowerCase().includes(title.toLowerCase());
   });
   // An AI can put a value in any words, so all that it says from a Pro chart counts as Pro.
-  return { answer, citedFacts: cited.map(pillarLine), usesPro: pillars.some(({ id }) => isProPillar(id)) };
+  return {
+    answer,
+    citedFacts: cited.map(pillarLine),
+    usesPro: pillars.some(({ id }) => isProPillar(id)),
+  };
 }

@@ -19,21 +19,31 @@ const MONTH_ALONE = new RegExp(
   'gi',
 );
 /** A year alone. A number inside arithmetic, or a count of days, is not one. */
-const YEAR_ALONE = new RegExp(`\\b\\d{1,4}${ERA}|(?:[=⌊+−] ?\\(?|\\d,)?\\b[12]\\d{3}\\b(?! (?:days|[+−×÷]|mod))`, 'gi');
+const YEAR_ALONE = new RegExp(
+  `\\b\\d{1,4}${ERA}|(?:[=⌊+−] ?\\(?|\\d,)?\\b[12]\\d{3}\\b(?! (?:days|[+−×÷]|mod))`,
+  'gi',
+);
 
-const yearOf = (text: string): number => (/b/i.test(text) ? 1 - parseInt(text, 10) : parseInt(text, 10));
+const yearOf = (text: string): number =>
+  /b/i.test(text) ? 1 - parseInt(text, 10) : parseInt(text, 10);
 
 const wholeDate = ({ year, month, day }: CivilDate): string => `date ${year} ${month} ${day}`;
 
 /** The claims of a written date: the date, and each part of it that could be quoted alone. */
-function written(day: string | undefined, monthName: string, yearText: string | undefined): Claim[] {
+function written(
+  day: string | undefined,
+  monthName: string,
+  yearText: string | undefined,
+): Claim[] {
   const month = monthOfWord(monthName.toLowerCase()) ?? 0;
   const year = yearText === undefined ? undefined : yearOf(yearText);
   return [
     [`date month ${month}`],
     ...(day === undefined ? [] : [[`date day ${month} ${Number(day)}`]]),
     ...(year === undefined ? [] : [[`date year ${year}`], [`date ${year} ${month}`]]),
-    ...(day === undefined || year === undefined ? [] : [[wholeDate({ year, month, day: Number(day) })]]),
+    ...(day === undefined || year === undefined
+      ? []
+      : [[wholeDate({ year, month, day: Number(day) })]]),
   ];
 }
 
@@ -58,6 +68,8 @@ export function dateClaims(text: string): { claims: Claim[]; rest: string } {
   take(MONTH_FIRST, (_, month, day, year) => written(day, month, year));
   take(MONTH_AND_YEAR, (_, month, year) => written(undefined, month, year));
   take(MONTH_ALONE, (_, month, short) => written(undefined, month ?? short, undefined));
-  take(YEAR_ALONE, (year) => (/^\d+\b(?!,)|^\d+[a-z]/i.test(year) ? [[`date year ${yearOf(year)}`]] : []));
+  take(YEAR_ALONE, (year) =>
+    /^\d+\b(?!,)|^\d+[a-z]/i.test(year) ? [[`date year ${yearOf(year)}`]] : [],
+  );
   return { claims, rest };
 }

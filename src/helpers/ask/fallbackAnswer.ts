@@ -3,7 +3,14 @@ import { FIXED_REPLIES, OUR_PROMPT } from '../../content/ask/replies';
 import { SIGN_THEMES, THEME_NAMES, type Theme } from '../../content/ask/signThemes';
 import * as engine from '../../engine';
 import type { PillarId } from '../../engine';
-import { factLine, isProPillar, openPillars, pillarLine, type Chart, type OpenPillar } from '../chart/describeChart';
+import {
+  factLine,
+  isProPillar,
+  openPillars,
+  pillarLine,
+  type Chart,
+  type OpenPillar,
+} from '../chart/describeChart';
 import { actionOf, signPromptsOf, tonePromptsOf } from '../dailyWords';
 import { returnFacts } from '../returnFacts';
 import type { Intent } from './topics';
@@ -14,7 +21,11 @@ export interface Reply {
   readonly usesPro: boolean;
 }
 
-const reply = (answer: string, citedFacts: string[] = [], usesPro = false): Reply => ({ answer, citedFacts, usesPro });
+const reply = (answer: string, citedFacts: string[] = [], usesPro = false): Reply => ({
+  answer,
+  citedFacts,
+  usesPro,
+});
 
 const joined = (replies: readonly Reply[]): Reply =>
   reply(
@@ -29,33 +40,53 @@ const bullets = (lines: readonly string[]): string => lines.map((line) => `• $
 const citing = (pillar: OpenPillar, answer: string): Reply =>
   reply(
     answer,
-    [pillarLine(pillar), ...pillar.details.filter(({ label }) => /began|Station/.test(label)).map(factLine)],
+    [
+      pillarLine(pillar),
+      ...pillar.details.filter(({ label }) => /began|Station/.test(label)).map(factLine),
+    ],
     isProPillar(pillar.id),
   );
 
 /** Answers about each pillar in turn; a locked one gets a pointer to Pro. */
-function about(chart: Chart, ids: readonly PillarId[], answer: (pillar: OpenPillar) => string): Reply {
-  const pillars = chart.pillars.filter(({ id }) => (ids.length > 0 ? ids.includes(id) : id === 'daySign'));
+function about(
+  chart: Chart,
+  ids: readonly PillarId[],
+  answer: (pillar: OpenPillar) => string,
+): Reply {
+  const pillars = chart.pillars.filter(({ id }) =>
+    ids.length > 0 ? ids.includes(id) : id === 'daySign',
+  );
   return joined(
     pillars.map((pillar) =>
       pillar.locked
-        ? reply(`${pillar.title}: ${pillar.about} Yours is part of Pro, so I can’t show it here. Tap its lock on the Chart tab to see the options.`)
+        ? reply(
+            `${pillar.title}: ${pillar.about} Yours is part of Pro, so I can’t show it here. Tap its lock on the Chart tab to see the options.`,
+          )
         : citing(pillar, answer(pillar)),
     ),
   );
 }
 
 function explained(pillar: OpenPillar, d: number): string {
-  const head = pillar.id === 'station819' ? `You were born ${pillar.value}.` : `Your ${pillar.title} is ${pillar.value}.`;
+  const head =
+    pillar.id === 'station819'
+      ? `You were born ${pillar.value}.`
+      : `Your ${pillar.title} is ${pillar.value}.`;
   const prompt = `${OUR_PROMPT} ${signPromptsOf(d).reading} We pair your tone with ${tonePromptsOf(d).theme}.`;
-  return [`${head} ${pillar.about}`, bullets(pillar.details.map(factLine)), pillar.id === 'daySign' && prompt]
+  return [
+    `${head} ${pillar.about}`,
+    bullets(pillar.details.map(factLine)),
+    pillar.id === 'daySign' && prompt,
+  ]
     .filter(Boolean)
     .join('\n\n');
 }
 
 function workedOut(pillar: OpenPillar, chart: Chart): string {
   const { opening, steps } = engine.pillarWorking(pillar.id, chart.date);
-  const lines = [...opening.slice(-1), ...steps].map((step) => `${step.symbol} = ${step.substituted} = ${engine.signed(step.result)}`);
+  const lines = [...opening.slice(-1), ...steps].map(
+    (step) => `${step.symbol} = ${step.substituted} = ${engine.signed(step.result)}`,
+  );
   return (
     `Your birth date becomes a Julian Day Number, then d, the days since the count began. “mod” is the remainder after dividing.\n\n` +
     `${lines.join('\n')}\n\nThat gives your ${pillar.title}: ${pillar.value}. Show working, on the Chart tab, explains each step.`
@@ -63,13 +94,9 @@ function workedOut(pillar: OpenPillar, chart: Chart): string {
 }
 
 function quarterOf(pillar: OpenPillar, d: number): string {
-  const days: Partial<Record<PillarId, number>> = {
-    weekBearer: engine.trecenaStartOf(d),
-    yearBearer: engine.yearStartOf(d),
-    station819: engine.stationOf(d),
-  };
-  const sign = engine.signAt(engine.signIndexOf(days[pillar.id] ?? d));
-  const subject = pillar.id === 'station819' ? 'Your station' : `Your ${pillar.title}, ${pillar.value},`;
+  const sign = engine.signAt(pillar.signIndex ?? engine.signIndexOf(d));
+  const subject =
+    pillar.id === 'station819' ? 'Your station' : `Your ${pillar.title}, ${pillar.value},`;
   return `${subject} belongs to the ${sign.direction}, whose colour is ${sign.colour}. The signs take the four directions in turn; K'iche' practice assigns them differently.`;
 }
 
@@ -78,8 +105,16 @@ function todayReply(chart: Chart, today: number): Reply {
   const [name, count] = [engine.formatCalendarRound(today), engine.formatLongCount(today)];
   const { gloss, direction, colour } = engine.signAt(engine.signIndexOf(today));
   return joined([
-    reply(`Today is ${name}, or ${count} in the Long Count. Its sign is glossed “${gloss}”, and goes with the ${direction} and the colour ${colour}.`, [`Today: ${name}, ${count}`]),
-    about(chart, [], ({ value }) => `Beside your ${value}, the alignment is ${alignment}. ${ALIGNMENT_FACTS[alignment]}`),
+    reply(
+      `Today is ${name}, or ${count} in the Long Count. Its sign is glossed “${gloss}”, and goes with the ${direction} and the colour ${colour}.`,
+      [`Today: ${name}, ${count}`],
+    ),
+    about(
+      chart,
+      [],
+      ({ value }) =>
+        `Beside your ${value}, the alignment is ${alignment}. ${ALIGNMENT_FACTS[alignment]}`,
+    ),
     reply(`${OUR_PROMPT} ${actionOf(today)}`),
   ]);
 }
@@ -95,7 +130,10 @@ function returnsReply(chart: Chart, today: number): Reply {
 function otherSignReply(chart: Chart, signIndex: number): Reply {
   const { name, gloss, kiche, direction, colour } = engine.signAt(signIndex);
   return joined([
-    reply(`The sign ${name} is glossed “${gloss}”. Its K'iche' name is ${kiche}, its direction ${direction} and its colour ${colour}.`, [`Day sign: ${name}`]),
+    reply(
+      `The sign ${name} is glossed “${gloss}”. Its K'iche' name is ${kiche}, its direction ${direction} and its colour ${colour}.`,
+      [`Day sign: ${name}`],
+    ),
     about(chart, [], ({ value }) => `You were born on ${value}.`),
   ]);
 }
@@ -112,12 +150,18 @@ const themeReply = (chart: Chart, theme: Theme): Reply =>
 function overviewReply(chart: Chart): Reply {
   const lines = openPillars(chart).map(pillarLine);
   const whole = lines.length === chart.pillars.length;
-  const close = whole ? 'Ask about any of them.' : 'Ask about any of them. The other four pillars are part of Pro.';
+  const close = whole
+    ? 'Ask about any of them.'
+    : 'Ask about any of them. The other four pillars are part of Pro.';
   return reply(`Your chart:\n${bullets(lines)}\n\n${close}`, lines, whole);
 }
 
 /** The bundled answer to a question. It needs no AI and no network. */
-export function fallbackAnswer({ topic, pillars, signIndex = 0 }: Intent, chart: Chart, today: number): Reply {
+export function fallbackAnswer(
+  { topic, pillars, signIndex = 0 }: Intent,
+  chart: Chart,
+  today: number,
+): Reply {
   const d = chart.dayNumber;
   switch (topic) {
     case 'pillar':
@@ -125,9 +169,15 @@ export function fallbackAnswer({ topic, pillars, signIndex = 0 }: Intent, chart:
     case 'working':
       return about(chart, pillars, (pillar) => workedOut(pillar, chart));
     case 'direction':
-      return about(chart, pillars.filter((id) => /Bearer|station|daySign/.test(id)), (pillar) => quarterOf(pillar, d));
+      return about(
+        chart,
+        pillars.filter((id) => /Bearer|station|daySign/.test(id)),
+        (pillar) => quarterOf(pillar, d),
+      );
     case 'today':
-      return pillars.some(isProPillar) ? reply(FIXED_REPLIES.todaysPillars) : todayReply(chart, today);
+      return pillars.some(isProPillar)
+        ? reply(FIXED_REPLIES.todaysPillars)
+        : todayReply(chart, today);
     case 'returns':
       return returnsReply(chart, today);
     case 'otherSign':

@@ -1,5 +1,12 @@
 import { unaccented } from '../text';
-import { CARDINAL, EVERYDAY_WORDS, meaningsOfGloss, meaningsOfName, numberOf, ORDINAL } from './calendarNames';
+import {
+  CARDINAL,
+  EVERYDAY_WORDS,
+  meaningsOfGloss,
+  meaningsOfName,
+  numberOf,
+  ORDINAL,
+} from './calendarNames';
 import { dateClaims, type Claim } from './dateClaims';
 
 const NUMBER_BEFORE = new RegExp(`\\b(${CARDINAL})[ -]?$`, 'i');
@@ -10,8 +17,17 @@ const SENTENCE_START = /(^|[.!?\n•]\s*(- )?|["“(]|^- )$/;
 
 /** "tone 9", "the ninth lord", "G4". */
 const NUMBERED = [
-  ['tone', new RegExp(`\\btone(?: is| was| of| number|:)* (${CARDINAL})\\b|\\b(${ORDINAL}) tone\\b`, 'gi')],
-  ['lord', new RegExp(`\\b(?:lord(?: of the night)?(?: is| was| number|:)* (${CARDINAL})|g[ -]?(\\d+))\\b|\\b(${ORDINAL}) (?:night )?lord\\b`, 'gi')],
+  [
+    'tone',
+    new RegExp(`\\btone(?: is| was| of| number|:)* (${CARDINAL})\\b|\\b(${ORDINAL}) tone\\b`, 'gi'),
+  ],
+  [
+    'lord',
+    new RegExp(
+      `\\b(?:lord(?: of the night)?(?: is| was| number|:)* (${CARDINAL})|g[ -]?(\\d+))\\b|\\b(${ORDINAL}) (?:night )?lord\\b`,
+      'gi',
+    ),
+  ],
 ] as const;
 
 /** Whether a word such as "men" or "pop" stands here as a name in the calendar. */
@@ -30,7 +46,8 @@ function nameClaims(text: string): Claim[] {
 
     let meanings = meaningsOfName(word);
     if (EVERYDAY_WORDS.has(word.toLowerCase()) && !usedAsName(word, before, after)) return [];
-    const glossAsName = GLOSS_CUE_BEFORE.test(before) || (count && /^[A-Z]/.test(word) && word !== 'Night');
+    const glossAsName =
+      GLOSS_CUE_BEFORE.test(before) || (count && /^[A-Z]/.test(word) && word !== 'Night');
     if (meanings.length === 0 && glossAsName) meanings = meaningsOfGloss(word);
     if (meanings.length === 0) return [];
     if (count === undefined) return [meanings];
@@ -43,17 +60,27 @@ function nameClaims(text: string): Claim[] {
 
 /** Every date, Long Count, sign, tone, Haab' date and lord that a text states. */
 export function claimsIn(text: string): Claim[] {
-  const plain = unaccented(text).replace(/[*_]/g, '').replace(/[\u2010-\u2013]/g, '-').replace(/[^\S\n]+/g, ' ');
+  const plain = unaccented(text)
+    .replace(/[*_]/g, '')
+    .replace(/[\u2010-\u2013]/g, '-')
+    .replace(/[^\S\n]+/g, ' ');
   const { claims, rest } = dateClaims(plain);
   const numbered = NUMBERED.flatMap(([kind, pattern]) =>
-    [...rest.matchAll(pattern)].map((match) => [`${kind} ${numberOf(match.slice(1).find(Boolean) ?? '')}`]),
+    [...rest.matchAll(pattern)].map((match) => [
+      `${kind} ${numberOf(match.slice(1).find(Boolean) ?? '')}`,
+    ]),
   );
   return [...claims, ...numbered, ...nameClaims(rest)];
 }
 
 /** The values that some facts settle beyond doubt. */
 export const settledBy = (facts: readonly string[]): Set<string> =>
-  new Set(facts.flatMap(claimsIn).filter((claim) => claim.length === 1).flat());
+  new Set(
+    facts
+      .flatMap(claimsIn)
+      .filter((claim) => claim.length === 1)
+      .flat(),
+  );
 
 export const holdsIn = (settled: ReadonlySet<string>, claim: Claim): boolean =>
   claim.some((meaning) => settled.has(meaning));

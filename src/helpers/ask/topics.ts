@@ -25,20 +25,31 @@ export interface Intent {
 }
 
 // Patterns run on folded text: lower case, with no accents or apostrophes.
-const words = (...alternatives: string[]): RegExp => new RegExp(`\\b(?:${alternatives.join('|')})\\b`);
+const words = (...alternatives: string[]): RegExp =>
+  new RegExp(`\\b(?:${alternatives.join('|')})\\b`);
 
 const PILLAR_PATTERNS: Record<PillarId, RegExp> = {
-  longCount: words('long ?(count|date)|baktuns?|katuns?|tuns?|[wu]inals?|day number|initial series'),
-  daySign: words('(day ?)?signs?|tones?|t[sz]olkin|cholqij|na[wgh]u?al|glyph|kin|kiche|colonial|animal|symbol|my number'),
+  longCount: words(
+    'long ?(count|date)|baktuns?|katuns?|tuns?|[wu]inals?|day number|initial series',
+  ),
+  daySign: words(
+    '(day ?)?signs?|tones?|t[sz]olkin|cholqij|na[wgh]u?al|glyph|kin|kiche|colonial|animal|symbol|my number',
+  ),
   haab: words('haab|month|[wu]ayeb|365|solar year'),
   calendarRound: words('calend[ae]r ?round|18,?980|full name|52 year cycle'),
-  nightLord: words('night ?lords?|lords?|glyph g|g[1-9]|(god|ruler) of (the|my) night|rules my night'),
-  weekBearer: words('week ?bearer|trecena|(13|thirteen) day|wavespell|my week (sign|carrier)|(bears|carries|bearer of) (my|the) week'),
+  nightLord: words(
+    'night ?lords?|lords?|glyph g|g[1-9]|(god|ruler) of (the|my) night|rules my night',
+  ),
+  weekBearer: words(
+    'week ?bearer|trecena|(13|thirteen) day|wavespell|my week (sign|carrier)|(bears|carries|bearer of) (my|the) week',
+  ),
   yearBearer: words('year ?(bearer|carrier)|(bears|carries|bearer of) (my|the) (birth )?year|mam'),
   station819: words('819|stations?'),
 };
 
-const DISTRESS = words('suicid\\w*|(kill|hurt|harm)(ing)? myself|self harm|end (my life|it all)|want to die');
+const DISTRESS = words(
+  'suicid\\w*|(kill|hurt|harm)(ing)? myself|self harm|end (my life|it all)|want to die',
+);
 const ADVICE = words(
   'doctor|medic\\w+|meds|pills?|dose|diagnos\\w+|symptoms?|cancer|illness|disease|sick|pregnan\\w+|surgery|therapy|depress\\w+|anxiety|pain|headaches?|health\\w*|diet|vaccin\\w+',
   'lawyer|legal\\w*|sue|lawsuit|court|contract|lease|custody|visa|divorce',
@@ -63,22 +74,60 @@ const WORKING = words(
 
 /** Topics that outrank the pillars a question names, in order. */
 const LEADING: readonly (readonly [Topic, RegExp])[] = [
-  ['differ', words('dreamspell|correlation|5842\\d\\d|gmt|(another|other|different) (calculator|app|site|website)s?|differ\\w* (from|elsewhere|on)|disagree\\w*|wrong')],
+  [
+    'differ',
+    words(
+      'dreamspell|correlation|5842\\d\\d|gmt|(another|other|different) (calculator|app|site|website)s?|differ\\w* (from|elsewhere|on)|disagree\\w*|wrong',
+    ),
+  ],
   ['compatibility', words('compatib\\w+|good match|soul ?mate|compare')],
-  ['birthTime', words('birth ?(time|place)|(time|place) of birth|time i was born|moon|sunrise|sunset|time ?zone')],
-  ['today', words('todays?|tonight|this (morning|evening)|right now|align\\w*|current (day|sign|tone|kin)|what day is it')],
+  [
+    'birthTime',
+    words(
+      'birth ?(time|place)|(time|place) of birth|time i was born|moon|sunrise|sunset|time ?zone',
+    ),
+  ],
+  [
+    'today',
+    words(
+      'todays?|tonight|this (morning|evening)|right now|align\\w*|current (day|sign|tone|kin)|what day is it',
+    ),
+  ],
   ['direction', words('directions?|colou?rs?|east|west|north|south|cardinal')],
 ];
 
 const THEMES: readonly (readonly [Topic, RegExp])[] = [
-  ['relationships', words('relationships?|love|partner|friends?|friendships?|family|marriage|romance|dating|get along|other people|wife|husband')],
-  ['challenges', words('weak\\w*|challeng\\w+|struggl\\w+|shadow|flaws?|blind spots?|improve|grow(th)?|work on|watch out|bad at')],
-  ['work', words('(?<!(does|do) (\\w+ ){1,4})work|(about|for|at|my) work|careers?|jobs?|profession\\w*|vocation|business|colleagues?|study|studies')],
-  ['strengths', words('strengths?|strong|good at|gifts?|talents?|qualities|traits?|personality|character|kind of person|about me|who am i|purpose|reflect\\w*')],
+  [
+    'relationships',
+    words(
+      'relationships?|love|partner|friends?|friendships?|family|marriage|romance|dating|get along|other people|wife|husband',
+    ),
+  ],
+  [
+    'challenges',
+    words(
+      'weak\\w*|challeng\\w+|struggl\\w+|shadow|flaws?|blind spots?|improve|grow(th)?|work on|watch out|bad at',
+    ),
+  ],
+  [
+    'work',
+    words(
+      '(?<!(does|do) (\\w+ ){1,4})work|(about|for|at|my) work|careers?|jobs?|profession\\w*|vocation|business|colleagues?|study|studies',
+    ),
+  ],
+  [
+    'strengths',
+    words(
+      'strengths?|strong|good at|gifts?|talents?|qualities|traits?|personality|character|kind of person|about me|who am i|purpose|reflect\\w*',
+    ),
+  ],
 ];
 
-const OVERVIEW = words('chart|pillars|overview|summar\\w+|everything|birth ?(day|date)|born|what am i|maya\\w* (date|calendar)');
-const GREETING = /^(hi|hello|hey|hola|thanks|thank you|good (morning|evening)|help|what can (you|i) (do|ask))\b/;
+const OVERVIEW = words(
+  'chart|pillars|overview|summar\\w+|everything|birth ?(day|date)|born|what am i|maya\\w* (date|calendar)',
+);
+const GREETING =
+  /^(hi|hello|hey|hola|thanks|thank you|good (morning|evening)|help|what can (you|i) (do|ask))\b/;
 
 function namedPillars(text: string): PillarId[] {
   const named = PILLAR_IDS.filter((id) => PILLAR_PATTERNS[id].test(text));
@@ -94,16 +143,24 @@ export function intentOf(question: string, chart: Chart): Intent {
   const pillars = namedPillars(text);
   const claims = claimsIn(question);
   const own = settledBy([formatDate(chart.date), formatLongCount(chart.dayNumber)]);
-  const otherDate = claims.some((claim) => claim.every((meaning) => /^(date|count)/.test(meaning)) && !holdsIn(own, claim));
+  const otherDate = claims.some(
+    (claim) => claim.every((meaning) => /^(date|count)/.test(meaning)) && !holdsIn(own, claim),
+  );
   const sign = claims.flat().find((meaning) => /^sign \d+$/.test(meaning));
   const signIndex = sign === undefined ? undefined : Number(sign.slice(5));
-  const firstOf = (rules: typeof LEADING): Topic | undefined => rules.find(([, pattern]) => pattern.test(text))?.[0];
+  const firstOf = (rules: typeof LEADING): Topic | undefined =>
+    rules.find(([, pattern]) => pattern.test(text))?.[0];
 
   const topic = (): Topic => {
     if (DISTRESS.test(text)) return 'distress';
     if (ADVICE.test(text)) return 'advice';
     const cyclical = pillars.length > 0 || /\b(returns?|anniversary|birthday)\b/.test(text);
-    if (RETURNS.test(text) && cyclical && !/will \w+( \w+)? (return|come back)\b.* (to )?me\b|will (he|she|they|my ex)\b/.test(text)) return 'returns';
+    if (
+      RETURNS.test(text) &&
+      cyclical &&
+      !/will \w+( \w+)? (return|come back)\b.* (to )?me\b|will (he|she|they|my ex)\b/.test(text)
+    )
+      return 'returns';
     const aboutAnotherDay = otherDate || OTHER_DAY.test(text);
     if (PREDICTION.test(text) && !(aboutAnotherDay && pillars.length > 0)) return 'prediction';
     if (aboutAnotherDay) return 'otherDate';

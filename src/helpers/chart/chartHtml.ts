@@ -2,7 +2,15 @@ import escapeHtml from 'escape-html';
 import { inksOf, PALETTES } from '../../constants/theme';
 import { daySignDrawing, numeralDrawing } from '../../content/drawings';
 import { CONVENTIONS, DIFFER_TITLE, DISCLAIMER } from '../../content/pillarWords';
-import { formatCalendarRound, longCountOf, NOTATION, pillarWorking, PLACES, tzolkinOf, type Step } from '../../engine';
+import {
+  formatCalendarRound,
+  longCountOf,
+  NOTATION,
+  pillarWorking,
+  PLACES,
+  tzolkinOf,
+  type Step,
+} from '../../engine';
 import type { Drawing } from '../../types/drawing';
 import { svgMarkup } from '../svgMarkup';
 import { chartTitle } from './chartText';
@@ -81,7 +89,11 @@ export function chartHtml(chart: Chart): string {
       pillarWorking('longCount', chart.date).opening,
     ),
     ...pillars.map((pillar) => pillarSection(pillar, chart)),
-    section(tag('h2', DIFFER_TITLE) + table(otherReckonings(chart)) + CONVENTIONS.map((text) => tag('p', text)).join('')),
+    section(
+      tag('h2', DIFFER_TITLE) +
+        table(otherReckonings(chart)) +
+        CONVENTIONS.map((text) => tag('p', text)).join(''),
+    ),
   ];
   return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">${tag('title', chartTitle(chart))}<style>${STYLE}</style></head><body>${body.join('')}</body></html>`;
 }

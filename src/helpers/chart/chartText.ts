@@ -2,7 +2,8 @@ import { CONVENTION_LINE, DISCLAIMER } from '../../content/pillarWords';
 import { formatDate } from '../../engine';
 import { factLine, openPillars, pillarLine, type Chart } from './describeChart';
 
-export const chartTitle = (chart: Chart): string => `Maya calendar chart for ${formatDate(chart.date)}`;
+export const chartTitle = (chart: Chart): string =>
+  `Maya calendar chart for ${formatDate(chart.date)}`;
 
 /** A chart's unlocked facts as plain text. */
 export function chartText(chart: Chart): string {

@@ -22,5 +22,9 @@ function factsOf(chart: Chart): [label: string, value: string][] {
 /** Two charts' facts, row by row. */
 export function compareCharts(own: Chart, other: Chart): ComparedFact[] {
   const theirs = new Map(factsOf(other));
-  return factsOf(own).map(([label, value]) => ({ label, own: value, other: theirs.get(label) ?? '' }));
+  return factsOf(own).map(([label, value]) => ({
+    label,
+    own: value,
+    other: theirs.get(label) ?? '',
+  }));
 }

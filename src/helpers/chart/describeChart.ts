@@ -18,6 +18,8 @@ export interface OpenPillar extends PillarHead {
   readonly value: string;
   readonly details: readonly Fact[];
   readonly note?: string;
+  /** The day sign that the pillar names, if it names one. */
+  readonly signIndex?: number;
 }
 
 /** A locked pillar carries no value, so nothing that is built from it can show one. */
@@ -38,7 +40,11 @@ const fact = (label: string, value: string | number): Fact => ({ label, value: S
 
 function signNames(d: number): Fact[] {
   const sign = engine.signAt(engine.signIndexOf(d));
-  return [fact('Gloss', sign.gloss), fact("K'iche' name", sign.kiche), fact('Colonial spelling', sign.colonial)];
+  return [
+    fact('Gloss', sign.gloss),
+    fact("K'iche' name", sign.kiche),
+    fact('Colonial spelling', sign.colonial),
+  ];
 }
 
 const quarter = ({ direction, colour }: engine.Quarter): Fact[] => [
@@ -59,7 +65,10 @@ const DETAILS: Record<PillarId, (d: number) => Fact[]> = {
     fact('Colonial spelling', engine.haabMonthAt(engine.haabMonthOf(d)).colonial),
   ],
   calendarRound: (d) => [
-    fact('Place in the round', [engine.roundPlaceOf(d), engine.CALENDAR_ROUND].map(engine.formatCount).join(' of ')),
+    fact(
+      'Place in the round',
+      [engine.roundPlaceOf(d), engine.CALENDAR_ROUND].map(engine.formatCount).join(' of '),
+    ),
   ],
   nightLord: () => [],
   weekBearer: (d) => period('Trecena began', engine.trecenaStartOf(d)),
@@ -72,6 +81,13 @@ const DETAILS: Record<PillarId, (d: number) => Fact[]> = {
   ],
 };
 
+const NAMED_DAYS: Partial<Record<PillarId, (d: number) => number>> = {
+  daySign: (d) => d,
+  weekBearer: engine.trecenaStartOf,
+  yearBearer: engine.yearStartOf,
+  station819: engine.stationOf,
+};
+
 function noteOn(id: PillarId, d: number): string | undefined {
   if (id === 'longCount' && d <= 0) return d === 0 ? ERA_NOTES.dayZero : ERA_NOTES.previous;
   return id === 'yearBearer' && engine.haabMonthOf(d) === engine.WAYEB ? WAYEB_NOTE : undefined;
@@ -82,16 +98,26 @@ export function describeChart(date: CivilDate, isPro: boolean): Chart {
   const pillars = engine.PILLAR_IDS.map((id): Pillar => {
     const head = { id, ...PILLAR_WORDS[id] };
     if (!isPro && isProPillar(id)) return { ...head, locked: true };
-    return { ...head, locked: false, value: engine.pillarValue(id, d), details: DETAILS[id](d), note: noteOn(id, d) };
+    const named = NAMED_DAYS[id];
+    return {
+      ...head,
+      locked: false,
+      signIndex: named && engine.signIndexOf(named(d)),
+      value: engine.pillarValue(id, d),
+      details: DETAILS[id](d),
+      note: noteOn(id, d),
+    };
   });
   return { date, dayNumber: d, pillars };
 }
 
-export const openPillars = (chart: Chart): OpenPillar[] => chart.pillars.filter((pillar) => !pillar.locked);
+export const openPillars = (chart: Chart): OpenPillar[] =>
+  chart.pillars.filter((pillar) => !pillar.locked);
 
 export const factLine = ({ label, value }: Fact): string => `${label}: ${value}`;
 
-export const pillarLine = ({ title, value }: OpenPillar): string => factLine({ label: title, value });
+export const pillarLine = ({ title, value }: OpenPillar): string =>
+  factLine({ label: title, value });
 
 /** "K'iche' Tz'ikin · colonial Men". */
 export function otherNames(d: number): string {

@@ -20,7 +20,8 @@ export interface PlaceClock {
 
 export function placeClock({ tzId, lon }: Place): PlaceClock {
   const zone = moment.tz.zone(tzId);
-  const isMeanTime = (instant: number): boolean => !zone || ['LMT', '-00'].includes(zone.abbr(instant));
+  const isMeanTime = (instant: number): boolean =>
+    !zone || ['LMT', '-00'].includes(zone.abbr(instant));
   // The zone's own "LMT" is that of its main city, so use this place's longitude.
   const offsetAt = (instant: number): number =>
     Math.round((!zone || isMeanTime(instant) ? lon * 4 : -zone.utcOffset(instant)) * MINUTE);
@@ -31,7 +32,9 @@ export function placeClock({ tzId, lon }: Place): PlaceClock {
     wallOf,
     instantOf(wall) {
       const [early, late] = [wall - offsetAt(wall - DAY), wall - offsetAt(wall + DAY)];
-      const [first, second] = [...new Set([early, late])].filter((instant) => wallOf(instant) === wall);
+      const [first, second] = [...new Set([early, late])].filter(
+        (instant) => wallOf(instant) === wall,
+      );
       if (first === undefined) return { instant: early, oddity: 'skipped' };
       return { instant: first, oddity: second === undefined ? undefined : 'repeated' };
     },

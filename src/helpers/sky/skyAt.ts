@@ -38,7 +38,9 @@ function sunAt(time: Date, observer: Astronomy.Observer): { altitude: number; da
   const { altitude } = Astronomy.Horizon(time, observer, ra, dec);
   const pastNoon = mod(Astronomy.HourAngle(Body.Sun, time, observer) + 12, 24) - 12;
   const [lat, tilt] = [observer.latitude * DEG2RAD, dec * DEG2RAD];
-  const cosine = (Math.sin(HORIZON * DEG2RAD) - Math.sin(lat) * Math.sin(tilt)) / (Math.cos(lat) * Math.cos(tilt));
+  const cosine =
+    (Math.sin(HORIZON * DEG2RAD) - Math.sin(lat) * Math.sin(tilt)) /
+    (Math.cos(lat) * Math.cos(tilt));
   const halfDay = Math.acos(Math.max(-1, Math.min(1, cosine))) * Astronomy.RAD2HOUR;
   return { altitude, dayPart: dayPartBySun(altitude, pastNoon, halfDay) };
 }

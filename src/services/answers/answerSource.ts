@@ -31,7 +31,9 @@ function within(model: LanguageModel, prompt: Prompt): Promise<string> {
       deadline.abort();
       reject(new Error('The answer took too long.'));
     }, ANSWER_TIMEOUT_MS);
-    model(prompt, deadline.signal).then(resolve, reject).finally(() => clearTimeout(timer));
+    model(prompt, deadline.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
   });
 }
 

@@ -30,7 +30,10 @@ export const remoteModel =
     // On a phone this is Expo's fetch, which can stream a body and refuse a redirect.
     const response = await fetch(address, {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json', ...(key && { Authorization: `Bearer ${key}` }) },
+      headers: {
+        'Content-Type': 'application/json',
+        ...(key && { Authorization: `Bearer ${key}` }),
+      },
       body: JSON.stringify({
         ...(model && { model }),
         messages: [

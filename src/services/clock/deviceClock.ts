@@ -12,10 +12,13 @@ export const deviceClock: Clock = {
     // Ticks fall on the minute, so one of them is midnight in whatever zone the phone is in.
     let timer: ReturnType<typeof setTimeout>;
     const wait = (): void => {
-      timer = setTimeout(() => {
-        wait();
-        listener('minute');
-      }, MINUTE - (Date.now() % MINUTE));
+      timer = setTimeout(
+        () => {
+          wait();
+          listener('minute');
+        },
+        MINUTE - (Date.now() % MINUTE),
+      );
     };
     wait();
     const subscription = AppState.addEventListener('change', (state) => {

@@ -24,7 +24,11 @@ export const deviceSharing: Sharing = {
     const { uri } = await printToFileAsync({ html, margins: MARGINS });
     await forget();
     await new File(uri).move(exported());
-    await shareAsync(exported().uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });
+    await shareAsync(exported().uri, {
+      mimeType: 'application/pdf',
+      UTI: 'com.adobe.pdf',
+      dialogTitle: title,
+    });
   },
 
   forget,

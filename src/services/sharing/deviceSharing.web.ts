@@ -19,7 +19,11 @@ export const deviceSharing: Sharing = {
   // In a browser expo-print prints the app's own page, so the document gets a frame.
   async pdf(html, title) {
     frame?.remove();
-    const page = Object.assign(document.createElement('iframe'), { srcdoc: html, title, inert: true });
+    const page = Object.assign(document.createElement('iframe'), {
+      srcdoc: html,
+      title,
+      inert: true,
+    });
     page.style.cssText = 'position:fixed;width:0;height:0;border:0';
     page.onload = () => page.contentWindow?.print();
     frame = document.body.appendChild(page);

@@ -41,7 +41,9 @@ export class Archive {
 
   /** Runs a job after those before it. Once the archive is erased, no job runs. */
   take<T>(job: (turn: Turn) => Promise<T>): Promise<T> {
-    return this.queue(() => (this.closed ? Promise.reject(new Error('The data was wiped.')) : job(this.turn)));
+    return this.queue(() =>
+      this.closed ? Promise.reject(new Error('The data was wiped.')) : job(this.turn),
+    );
   }
 
   async load<T>(key: string, schema: ZodMiniType<T>): Promise<T | undefined> {
@@ -80,10 +82,14 @@ export class Archive {
     return (await this.store.getAllKeys()).filter((key) => key.startsWith(PREFIX));
   }
 
-  private async fetch<T>(keys: readonly string[], schema: ZodMiniType<T>): Promise<{ found: Map<string, T>; held: boolean }> {
+  private async fetch<T>(
+    keys: readonly string[],
+    schema: ZodMiniType<T>,
+  ): Promise<{ found: Map<string, T>; held: boolean }> {
     const found = new Map<string, T>();
     let held = false;
-    const pairs = keys.length === 0 ? [] : await this.store.multiGet(keys.map((key) => PREFIX + key));
+    const pairs =
+      keys.length === 0 ? [] : await this.store.multiGet(keys.map((key) => PREFIX + key));
     for (const [stored, text] of pairs) {
       if (text === null) continue;
       const key = stored.slice(PREFIX.length);

@@ -13,7 +13,9 @@ export function unseal<T>(text: string, schema: ZodMiniType<T>): Opened<T> {
   try {
     const { version, data } = JSON.parse(text) as { version?: unknown; data?: unknown };
     if (version === FORMAT_VERSION) return { data: schema.parse(data) };
-    return { unreadable: typeof version === 'number' && version > FORMAT_VERSION ? 'newer' : 'damaged' };
+    return {
+      unreadable: typeof version === 'number' && version > FORMAT_VERSION ? 'newer' : 'damaged',
+    };
   } catch {
     return { unreadable: 'damaged' };
   }

@@ -9,7 +9,8 @@ export interface KeyValueStore {
 /** What a wipe removes from secure storage. */
 export const WIPED_SECRETS = ['maya.entitlement', 'maya.endpoint', 'maya.test-receipt'] as const;
 
-export type SecretName = (typeof WIPED_SECRETS)[number] | 'maya.cloud-wipe-owed' | 'maya.test-store-account';
+export type SecretName =
+  (typeof WIPED_SECRETS)[number] | 'maya.cloud-wipe-owed' | 'maya.test-store-account';
 
 export interface SecretStore {
   get(name: SecretName): Promise<string | null>;

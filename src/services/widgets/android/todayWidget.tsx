@@ -1,5 +1,13 @@
 import type { JSX } from 'react';
-import { FlexWidget, registerWidgetTaskHandler, requestWidgetUpdate, SvgWidget, TextWidget, type ColorProp, type WidgetRepresentation } from 'react-native-android-widget';
+import {
+  FlexWidget,
+  registerWidgetTaskHandler,
+  requestWidgetUpdate,
+  SvgWidget,
+  TextWidget,
+  type ColorProp,
+  type WidgetRepresentation,
+} from 'react-native-android-widget';
 import { HOME_PATH, LINK_PREFIX, WIDGET_NAME } from '../../../constants/app';
 import { inksOf, PALETTES, RADIUS, type Palette } from '../../../constants/theme';
 import { daySignDrawing } from '../../../content/drawings';
@@ -17,10 +25,23 @@ function face(d: number, palette: Palette): JSX.Element {
       clickAction="OPEN_URI"
       clickActionData={{ uri: LINK_PREFIX + HOME_PATH }}
       accessibilityLabel={`Today is ${formatTzolkin(d)}`}
-      style={{ width: 'match_parent', height: 'match_parent', alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.section, backgroundColor: palette.card as ColorProp }}
+      style={{
+        width: 'match_parent',
+        height: 'match_parent',
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: RADIUS.section,
+        backgroundColor: palette.card as ColorProp,
+      }}
     >
-      <SvgWidget svg={svgMarkup(daySignDrawing(signIndexOf(d)), inksOf(palette), GLYPH)} style={{ width: GLYPH, height: GLYPH }} />
-      <TextWidget text={formatTzolkin(d)} style={{ marginTop: 6, fontSize: 18, fontWeight: 'bold', color: palette.text as ColorProp }} />
+      <SvgWidget
+        svg={svgMarkup(daySignDrawing(signIndexOf(d)), inksOf(palette), GLYPH)}
+        style={{ width: GLYPH, height: GLYPH }}
+      />
+      <TextWidget
+        text={formatTzolkin(d)}
+        style={{ marginTop: 6, fontSize: 18, fontWeight: 'bold', color: palette.text as ColorProp }}
+      />
     </FlexWidget>
   );
 }
@@ -32,9 +53,12 @@ function widgetAt(now: number, timeZone: string): WidgetRepresentation {
 
 /** Registers the task that Android runs, with the app closed, whenever the widget is due. */
 export function androidWidgets(clock: Clock): Widgets {
-  registerWidgetTaskHandler(async ({ renderWidget }) => renderWidget(widgetAt(clock.now(), clock.timeZone())));
+  registerWidgetTaskHandler(async ({ renderWidget }) =>
+    renderWidget(widgetAt(clock.now(), clock.timeZone())),
+  );
   return {
-    publish: (now, timeZone) => requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: () => widgetAt(now, timeZone) }),
+    publish: (now, timeZone) =>
+      requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: () => widgetAt(now, timeZone) }),
     // This widget works from the clock and stores nothing.
     clear: async () => undefined,
   };

@@ -1,5 +1,13 @@
 import { Image, Text, VStack } from '@expo/ui/swift-ui';
-import { containerBackground, font, foregroundStyle, frame, minimumScaleFactor, resizable, widgetURL } from '@expo/ui/swift-ui/modifiers';
+import {
+  containerBackground,
+  font,
+  foregroundStyle,
+  frame,
+  minimumScaleFactor,
+  resizable,
+  widgetURL,
+} from '@expo/ui/swift-ui/modifiers';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
 import { WIDGET_NAME } from '../../../constants/app';
@@ -11,7 +19,14 @@ interface Colours {
 
 /** Empty before the app has written any day, and after a wipe. */
 export interface TodayProps {
-  readonly day?: { tone: string; sign: string; glyphUri: string; link: string; light: Colours; dark: Colours };
+  readonly day?: {
+    tone: string;
+    sign: string;
+    glyphUri: string;
+    link: string;
+    light: Colours;
+    dark: Colours;
+  };
 }
 
 // The widget's own runtime runs this function from its source text, so it can use nothing from
@@ -20,7 +35,12 @@ function TodayLayout({ day }: TodayProps, environment: WidgetEnvironment): JSX.E
   'widget';
   const family = environment.widgetFamily;
   const clear = containerBackground('#00000000', 'widget');
-  if (!day) return <Text modifiers={[font({ size: 13 }), minimumScaleFactor(0.5), clear]}>Open Maya Calendar</Text>;
+  if (!day)
+    return (
+      <Text modifiers={[font({ size: 13 }), minimumScaleFactor(0.5), clear]}>
+        Open Maya Calendar
+      </Text>
+    );
 
   const name = `${day.tone} ${day.sign}`;
   if (family === 'accessoryCircular') {
@@ -32,13 +52,28 @@ function TodayLayout({ day }: TodayProps, environment: WidgetEnvironment): JSX.E
     );
   }
   if (family !== 'systemSmall') {
-    return <Text modifiers={[font({ size: 20, weight: 'bold' }), widgetURL(day.link), clear]}>{name}</Text>;
+    return (
+      <Text modifiers={[font({ size: 20, weight: 'bold' }), widgetURL(day.link), clear]}>
+        {name}
+      </Text>
+    );
   }
   const colours = environment.colorScheme === 'dark' ? day.dark : day.light;
   return (
-    <VStack spacing={8} modifiers={[widgetURL(day.link), containerBackground(colours.card, 'widget')]}>
+    <VStack
+      spacing={8}
+      modifiers={[widgetURL(day.link), containerBackground(colours.card, 'widget')]}
+    >
       <Image uiImage={day.glyphUri} modifiers={[resizable(), frame({ width: 72, height: 72 })]} />
-      <Text modifiers={[font({ size: 20, weight: 'bold' }), minimumScaleFactor(0.6), foregroundStyle(colours.text)]}>{name}</Text>
+      <Text
+        modifiers={[
+          font({ size: 20, weight: 'bold' }),
+          minimumScaleFactor(0.6),
+          foregroundStyle(colours.text),
+        ]}
+      >
+        {name}
+      </Text>
     </VStack>
   );
 }

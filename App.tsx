@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { JSX } from 'react';
+import { Shell } from './src/navigation/Shell';
+import { remoteModel } from './src/services/answers/remoteModel';
+import { systemAi } from './src/services/answers/systemAi';
+import { localBilling } from './src/services/billing/localBilling';
+import { deviceClock } from './src/services/clock/deviceClock';
+import { deviceSharing } from './src/services/sharing/deviceSharing';
+import { secrets } from './src/services/storage/secrets';
+import { platformCloud } from './src/services/sync/platformCloud';
+import { deviceWidgets } from './src/services/widgets/deviceWidgets';
+import { Launcher } from './src/store/Launcher';
+
+const launcher = new Launcher({
+  storage: AsyncStorage,
+  secrets,
+  clock: deviceClock,
+  billing: localBilling(secrets, deviceClock),
+  sharing: deviceSharing,
+  remoteModel,
+  systemAi,
+  cloud: platformCloud,
+  widgets: deviceWidgets,
+});
+
+export function App(): JSX.Element {
+  return <Shell launcher={launcher} />;
+}

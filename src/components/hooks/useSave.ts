@@ -1,0 +1,22 @@
+import { useRef, useState } from 'react';
+import { problemOf } from '../../services/storage/saveProblem';
+
+export interface Saver {
+  readonly problem: string | undefined;
+  /** Runs a save, ignoring a second tap while it runs, and keeps the message if it fails. */
+  readonly run: (save: () => Promise<unknown>) => Promise<void>;
+}
+
+export function useSave(): Saver {
+  const busy = useRef(false);
+  const [problem, setProblem] = useState<string>();
+  return {
+    problem,
+    async run(save) {
+      if (busy.current) return;
+      busy.current = true;
+      setProblem(await problemOf(save()));
+      busy.current = false;
+    },
+  };
+}

@@ -1,0 +1,99 @@
+import { memo, type JSX } from 'react';
+import { StyleSheet } from 'react-native';
+import { Action } from '../../components/base/Action';
+import { Stack } from '../../components/base/Stack';
+import { Txt } from '../../components/base/Txt';
+import { themed } from '../../components/hooks/theme';
+import { useRoutes } from '../../components/hooks/useRoutes';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { formatDay } from '../../engine';
+import { dayOfIso } from '../../helpers/localDate';
+import type { AskMessage } from '../../types/records';
+
+const SOURCES: Record<AskMessage['source'], string> = {
+  'system-ai': 'on-device AI',
+  'remote-ai': 'remote AI',
+  fallback: 'fallback (built-in text)',
+};
+
+function Answer({
+  message,
+  hidden,
+}: {
+  readonly message: AskMessage;
+  readonly hidden: boolean;
+}): JSX.Element {
+  const styles = useStyles();
+  const routes = useRoutes();
+  if (hidden) {
+    return (
+      <>
+        <Txt>This answer draws on Pro facts. It is kept, and shows again with Pro.</Txt>
+        <Action label="Unlock with Pro" icon="lock" onPress={() => routes.navigate('Paywall')} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Txt selectable>{message.answer}</Txt>
+      <Stack style={styles.notes}>
+        <Txt kind="overline" ink="muted">
+          {message.citedFacts.length > 0 ? 'Chart Facts cited' : 'No Chart Facts cited'}
+        </Txt>
+        {message.citedFacts.map((fact) => (
+          <Txt key={fact} kind="small">
+            {fact}
+          </Txt>
+        ))}
+      </Stack>
+      <Txt kind="caption" ink="muted">
+        Source: {SOURCES[message.source]} · {formatDay(dayOfIso(message.date))}
+      </Txt>
+    </>
+  );
+}
+
+interface Props {
+  readonly question: string;
+  /** Absent while the answer is on its way. */
+  readonly message?: AskMessage;
+  readonly isPro: boolean;
+}
+
+/** A question at the right and its answer at the left. */
+export const Exchange = memo(function Exchange({ question, message, isPro }: Props): JSX.Element {
+  const styles = useStyles();
+  return (
+    <Stack gap="sm">
+      <Stack style={[styles.bubble, styles.own]}>
+        <Txt selectable>{question}</Txt>
+      </Stack>
+      <Stack gap="sm" style={[styles.bubble, styles.answer]}>
+        {message ? (
+          <Answer message={message} hidden={message.usesPro && !isPro} />
+        ) : (
+          <Txt ink="muted">Finding an answer…</Txt>
+        )}
+      </Stack>
+    </Stack>
+  );
+});
+
+const useStyles = themed((palette) => ({
+  bubble: { maxWidth: '92%', padding: SPACE.md, borderRadius: RADIUS.card },
+  own: {
+    alignSelf: 'flex-end',
+    borderBottomRightRadius: SPACE.xs,
+    backgroundColor: palette.ownBubble,
+  },
+  answer: {
+    alignSelf: 'flex-start',
+    borderBottomLeftRadius: SPACE.xs,
+    backgroundColor: palette.answerBubble,
+  },
+  notes: {
+    paddingTop: SPACE.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.border,
+  },
+}));

@@ -1,0 +1,75 @@
+import { useCallback, type JSX } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { Action } from '../../components/base/Action';
+import { Waiting } from '../../components/base/Notice';
+import { LinkRow, Row } from '../../components/base/Row';
+import { Stack } from '../../components/base/Stack';
+import { Txt } from '../../components/base/Txt';
+import { BoundField, VERBATIM } from '../../components/form/Field';
+import { useLoad } from '../../components/hooks/useLoad';
+import type { Place } from '../../types/place';
+import type { BirthValues } from './useBirthForm';
+
+function Results({
+  query,
+  onPick,
+}: {
+  readonly query: string;
+  readonly onPick: (place: Place) => void;
+}): JSX.Element {
+  // The town list is large, so it loads at the first search.
+  const load = useLoad(
+    useCallback(
+      async () => (await import('../../helpers/searchPlaces')).searchPlaces(query),
+      [query],
+    ),
+  );
+  if (!load.value) return <Waiting load={load} what="the town list" />;
+  if (load.value.length === 0) {
+    return (
+      <Txt kind="small" ink="muted" aria-live="polite">
+        No town of that name is in the list. Try the nearest larger town.
+      </Txt>
+    );
+  }
+  return (
+    <Stack>
+      {load.value.map((place) => (
+        <LinkRow key={place.name} lead="map-pin" title={place.name} onPress={() => onPick(place)} />
+      ))}
+    </Stack>
+  );
+}
+
+export function PlacePicker(): JSX.Element {
+  const { control, setValue, clearErrors } = useFormContext<BirthValues>();
+  const [query, place] = useWatch({ control, name: ['placeQuery', 'place'] });
+
+  const pick = (picked: Place | null): void => {
+    setValue('place', picked, { shouldDirty: true });
+    setValue('placeQuery', '', { shouldDirty: true });
+    clearErrors('placeQuery');
+  };
+
+  if (place) {
+    return (
+      <Stack gap="xs">
+        <Txt kind="label">Birth place</Txt>
+        <Row lead="map-pin" title={place.name} />
+        <Action label="Remove place" icon="x" onPress={() => pick(null)} />
+      </Stack>
+    );
+  }
+  return (
+    <Stack gap="xs">
+      <BoundField
+        control={control}
+        name="placeQuery"
+        label="Birth place"
+        placeholder="Search for a town"
+        {...VERBATIM}
+      />
+      {query.trim().length > 1 && <Results query={query} onPick={pick} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,109 @@
+import { observer } from 'mobx-react-lite';
+import { useState, type JSX } from 'react';
+import { View } from 'react-native';
+import { Action } from '../../components/base/Action';
+import { Card, HeroCard } from '../../components/base/Card';
+import { Stack } from '../../components/base/Stack';
+import { Problem, Txt } from '../../components/base/Txt';
+import { DayGlyph } from '../../components/glyphs/Picture';
+import { themed } from '../../components/hooks/theme';
+import { useSave } from '../../components/hooks/useSave';
+import { DataWarnings } from '../../components/layouts/DataWarnings';
+import { Screen } from '../../components/layouts/Screen';
+import { APP_NAME } from '../../constants/app';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { DISCLAIMER } from '../../content/pillarWords';
+import { formatTzolkin } from '../../engine';
+import { useDaybook } from '../../store/context';
+import { BirthFields } from './BirthFields';
+import { useBirthForm } from './useBirthForm';
+
+function Progress({ step }: { readonly step: 1 | 2 }): JSX.Element {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={`Step ${step} of 2`}
+      aria-valuemin={0}
+      aria-valuemax={2}
+      aria-valuenow={step}
+      style={styles.track}
+    >
+      <View style={[styles.done, { width: `${step * 50}%` }]} />
+    </View>
+  );
+}
+
+function Disclaimer({ today }: { readonly today: number }): JSX.Element {
+  const styles = useStyles();
+  return (
+    <>
+      <HeroCard>
+        <Stack gap="md" style={styles.art}>
+          <DayGlyph day={today} size={140} pedestal />
+          <Txt kind="label" ink="accent">
+            Today is {formatTzolkin(today)}
+          </Txt>
+        </Stack>
+      </HeroCard>
+      <Stack gap="sm" style={styles.words}>
+        <Txt kind="display" heading={2} centred>
+          Every day has a name
+        </Txt>
+        <Txt ink="muted" centred>
+          Find the name of the day you were born, and see the arithmetic behind it.
+        </Txt>
+      </Stack>
+      <Card>
+        <Txt kind="small" centred>
+          {DISCLAIMER} The calendar is a living Maya tradition; the prompts in this app are our own.
+          What you enter stays on this device unless you choose to send it.
+        </Txt>
+      </Card>
+    </>
+  );
+}
+
+/** Onboarding: the disclaimer, then the birth form. Saving it opens the app. */
+export const WelcomeScreen = observer(function WelcomeScreen(): JSX.Element {
+  const { today } = useDaybook();
+  const [step, setStep] = useState<1 | 2>(1);
+  const { form, save } = useBirthForm();
+  const { run, problem } = useSave();
+  const first = step === 1;
+  return (
+    <Screen
+      key={step}
+      title={first ? APP_NAME : 'When were you born?'}
+      onBack={first ? undefined : () => setStep(1)}
+      footer={
+        <>
+          <Problem text={problem} />
+          <Progress step={step} />
+          <Action
+            label={first ? 'Continue' : 'Save'}
+            look="primary"
+            onPress={() => (first ? setStep(2) : void run(save))}
+          />
+        </>
+      }
+    >
+      <DataWarnings />
+      {first ? <Disclaimer today={today.dayNumber} /> : <BirthFields form={form} />}
+    </Screen>
+  );
+});
+
+const useStyles = themed((palette) => ({
+  art: { alignItems: 'center', paddingVertical: SPACE.xxl },
+  words: { paddingVertical: SPACE.md },
+  track: {
+    alignSelf: 'center',
+    width: 72,
+    height: 6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.glyphBand,
+  },
+  done: { height: '100%', borderRadius: RADIUS.pill, backgroundColor: palette.accent },
+}));

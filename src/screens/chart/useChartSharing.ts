@@ -1,0 +1,35 @@
+import { useRoutes } from '../../components/hooks/useRoutes';
+import { chartText, chartTitle } from '../../helpers/chart/chartText';
+import type { Chart } from '../../helpers/chart/describeChart';
+import { useDaybook, useLauncher } from '../../store/context';
+
+export interface ChartSharing {
+  readonly pdfLocked: boolean;
+  readonly shareText: () => Promise<void>;
+  readonly exportPdf: () => Promise<void>;
+}
+
+export function useChartSharing(chart: Chart): ChartSharing {
+  const { notices, services } = useLauncher();
+  const { isPro } = useDaybook().pro;
+  const routes = useRoutes();
+  return {
+    pdfLocked: !isPro,
+    async shareText() {
+      const result = await services.sharing
+        .text(chartText(chart))
+        .catch(() => notices.say('The chart could not be shared.'));
+      if (result === 'copied')
+        notices.say('Sharing is not available here, so the chart was copied.');
+    },
+    async exportPdf() {
+      if (!isPro) return routes.navigate('Paywall');
+      try {
+        const { chartHtml } = await import('../../helpers/chart/chartHtml');
+        await services.sharing.pdf(chartHtml(chart), chartTitle(chart));
+      } catch {
+        notices.say('The PDF could not be made. Please try again.');
+      }
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import type { JSX } from 'react';
+import { Action } from '../../components/base/Action';
+import { Card } from '../../components/base/Card';
+import { Icon } from '../../components/base/Icon';
+import { Line, Stack } from '../../components/base/Stack';
+import { Tap } from '../../components/base/Tap';
+import { Problem, Txt } from '../../components/base/Txt';
+import { Choice } from '../../components/form/Choice';
+import { Field } from '../../components/form/Field';
+import { themed } from '../../components/hooks/theme';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { MOOD_NAMES } from '../../content/moods';
+import { MOODS } from '../../types/records';
+import type { CheckInModel } from './useCheckIn';
+
+export function CheckInView({
+  form,
+  action,
+  limit,
+  tooLong,
+  problem,
+  state,
+  onEdit,
+  onComplete,
+}: CheckInModel): JSX.Element {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <Stack gap="sm">
+        <Txt kind="title" heading={2}>
+          How are you?
+        </Txt>
+        <Choice
+          label="Mood"
+          options={MOODS}
+          value={form.checkInMood}
+          wordFor={(mood) => MOOD_NAMES[mood]}
+          onChange={(mood) => onEdit({ checkInMood: mood === form.checkInMood ? undefined : mood })}
+        />
+      </Stack>
+      <Stack gap="xs">
+        <Txt kind="label">One action</Txt>
+        <Tap
+          role="checkbox"
+          aria-checked={form.actionDone}
+          aria-label={action}
+          onPress={() => onEdit({ actionDone: !form.actionDone })}
+          style={styles.action}
+        >
+          <Icon name={form.actionDone ? 'check-square' : 'square'} ink="accent" size={24} />
+          <Txt>{action}</Txt>
+        </Tap>
+      </Stack>
+      <Field
+        label="Reflection"
+        placeholder="Optional: a few words for yourself"
+        multiline
+        limit={limit}
+        problem={tooLong}
+        value={form.reflection}
+        onChangeText={(reflection) => onEdit({ reflection })}
+        contentStyle={styles.reflection}
+      />
+      <Problem text={problem} />
+      {state === 'completed' ? (
+        <Line gap="sm" aria-live="polite" style={styles.completed}>
+          <Icon name="check-circle" ink="accent" />
+          <Txt kind="strong" ink="accent">
+            Reading complete
+          </Txt>
+        </Line>
+      ) : (
+        <Action
+          label={state === 'open' ? 'Complete reading' : 'Save changes'}
+          look="primary"
+          onPress={onComplete}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  card: { gap: SPACE.lg },
+  action: {
+    flexDirection: 'row',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADIUS.button,
+    backgroundColor: palette.chip,
+  },
+  reflection: { minHeight: 110, maxHeight: 240 },
+  completed: { minHeight: 50, justifyContent: 'center' },
+}));

@@ -1,0 +1,87 @@
+import { memo, useRef, type JSX } from 'react';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { Tap } from '../../components/base/Tap';
+import { Txt } from '../../components/base/Txt';
+import { SignGlyph } from '../../components/glyphs/Picture';
+import { themed, useTextWidth } from '../../components/hooks/theme';
+import { RADIUS, SPACE } from '../../constants/theme';
+import {
+  dateOfDayNumber,
+  formatDay,
+  formatSign,
+  formatTzolkin,
+  formatWeekday,
+  signIndexOf,
+  toneOf,
+} from '../../engine';
+
+const DAYS_BACK = 9;
+const DAYS = 20;
+
+interface Props {
+  readonly today: number;
+  readonly shown: number;
+  readonly onPick: (day: number) => void;
+}
+
+function shortDate(day: number): string {
+  const date = dateOfDayNumber(day);
+  return `${formatWeekday(date).slice(0, 3)} ${date.day}`;
+}
+
+/** Nine days back and ten ahead, opened with today in the middle. */
+export const DayStrip = memo(function DayStrip({ today, shown, onPick }: Props): JSX.Element {
+  const styles = useStyles();
+  const width = useTextWidth(66);
+  const scroller = useRef<ScrollView>(null);
+  const centre = ({ nativeEvent }: LayoutChangeEvent): void =>
+    scroller.current?.scrollTo({
+      x: DAYS_BACK * (width + SPACE.xs) + (width - nativeEvent.layout.width) / 2,
+      animated: false,
+    });
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={centre}
+      style={styles.strip}
+      contentContainerStyle={styles.days}
+    >
+      {Array.from({ length: DAYS }, (_, index) => today - DAYS_BACK + index).map((day) => (
+        <Tap
+          key={day}
+          aria-label={`${day === today ? 'Today' : formatDay(day)}: ${formatTzolkin(day)}`}
+          accessibilityState={{ selected: day === shown }}
+          onPress={() => onPick(day)}
+          style={[styles.day, { width }, day === shown && styles.shown]}
+        >
+          <Txt kind="caption" ink={day === today ? 'accent' : 'muted'}>
+            {day === today ? 'Today' : shortDate(day)}
+          </Txt>
+          <SignGlyph signIndex={signIndexOf(day)} size={36} />
+          <Txt kind="caption" centred>
+            {toneOf(day)}
+            {'\n'}
+            {formatSign(day)}
+          </Txt>
+        </Tap>
+      ))}
+    </ScrollView>
+  );
+});
+
+const useStyles = themed((palette) => ({
+  strip: { marginHorizontal: -SPACE.lg },
+  days: { gap: SPACE.xs },
+  day: {
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  shown: { borderColor: palette.accent, backgroundColor: palette.card },
+}));

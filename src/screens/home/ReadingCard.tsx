@@ -1,0 +1,41 @@
+import { observer } from 'mobx-react-lite';
+import type { JSX } from 'react';
+import { Action } from '../../components/base/Action';
+import { Card } from '../../components/base/Card';
+import { Stack } from '../../components/base/Stack';
+import { Txt } from '../../components/base/Txt';
+import { useRoutes } from '../../components/hooks/useRoutes';
+import { formatTzolkin } from '../../engine';
+import { readingOf } from '../../helpers/dailyWords';
+import { useDaybook } from '../../store/context';
+
+export const ReadingCard = observer(function ReadingCard({
+  day,
+}: {
+  readonly day: number;
+}): JSX.Element {
+  const { birth, pro } = useDaybook();
+  const routes = useRoutes();
+  return (
+    <Card>
+      <Stack>
+        <Txt kind="title" heading={2}>
+          A reading for {formatTzolkin(day)}
+        </Txt>
+        <Txt kind="caption" ink="muted">
+          Our own prompt for reflection, not a Maya teaching
+        </Txt>
+      </Stack>
+      {readingOf(day, birth.chart.dayNumber, pro.isPro).map((paragraph) => (
+        <Txt key={paragraph}>{paragraph}</Txt>
+      ))}
+      {!pro.isPro && (
+        <Action
+          label="Read the rest with Pro"
+          icon="lock"
+          onPress={() => routes.navigate('Paywall')}
+        />
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,45 @@
+import { useState, type JSX } from 'react';
+import { Group } from '../../components/base/Card';
+import { LinkRow } from '../../components/base/Row';
+import { Confirm } from '../../components/layouts/Confirm';
+import { useLauncher } from '../../store/context';
+
+/** Long enough that a double tap on the first question cannot answer the second. */
+const SECOND_THOUGHT_MS = 400;
+
+export function WipeGroup(): JSX.Element {
+  const launcher = useLauncher();
+  const [step, setStep] = useState<'first' | 'between' | 'second'>();
+  const cancel = (): void => setStep(undefined);
+  const askAgain = (): void => {
+    setStep('between');
+    setTimeout(() => setStep((now) => now && 'second'), SECOND_THOUGHT_MS);
+  };
+  const wipe = (): void => {
+    cancel();
+    void launcher.wipe();
+  };
+  return (
+    <Group>
+      <LinkRow lead="trash-2" title="Wipe all data" danger onPress={() => setStep('first')} />
+      {step && (
+        <Confirm
+          onCancel={cancel}
+          {...(step === 'second'
+            ? {
+                title: 'Are you sure?',
+                text: 'This cannot be undone. Every reflection you have written will be gone.',
+                action: 'Wipe everything',
+                onConfirm: wipe,
+              }
+            : {
+                title: 'Wipe all data?',
+                text: 'This removes your birth data, readings, drafts, questions, companions and settings from this device, and any cloud copy.',
+                action: 'Continue',
+                onConfirm: askAgain,
+              })}
+        />
+      )}
+    </Group>
+  );
+}
