@@ -31,3 +31,10 @@ export function chromiumPath(): string | undefined {
   }
   return installed();
 }
+
+const PORT = process.env.MAYA_TEST_PORT ?? '4819';
+
+export const APP_URL = `http://127.0.0.1:${PORT}`;
+
+/** The arguments with which sirv, a plain static server, serves the web build at that address. */
+export const SERVE_DIST = ['dist', '--host', '127.0.0.1', '--port', PORT, '--quiet'];

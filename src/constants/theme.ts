@@ -77,7 +77,7 @@ export const MONO_FONT = 'JetBrainsMono';
 
 export const TYPE = {
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
-  value: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  value: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   title: { fontSize: 18, lineHeight: 24, fontWeight: '700' },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 23, fontWeight: '400' },
@@ -91,5 +91,5 @@ export const TYPE = {
     letterSpacing: 0.6,
     textTransform: 'uppercase',
   },
-  mono: { fontSize: 13, lineHeight: 20, fontFamily: MONO_FONT },
+  mono: { fontSize: 14, lineHeight: 20, fontFamily: MONO_FONT },
 } as const;

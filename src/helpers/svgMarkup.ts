@@ -22,7 +22,7 @@ export const paintOf = (shape: Shape, inks: Inks): Paint => ({
 /** The size of a drawing whose longer side, pedestal aside, is `size`. */
 export function sizeOf({ box }: Drawing, size: number): { width: number; height: number } {
   const scale = size / Math.max(box[2], 100);
-  return { width: box[2] * scale, height: box[3] * scale };
+  return { width: Math.round(box[2] * scale), height: Math.round(box[3] * scale) };
 }
 
 /** A drawing as SVG text, for the PDF, the widgets and the icons. */

@@ -18,7 +18,7 @@ import { useLauncher } from '../store/context';
 import { OuterStack } from './stacks/outerStack';
 
 // Off by default in a browser, where hidden tabs would then stay in the keyboard's way.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 /** A tapped widget opens Home. A browser keeps one address, so any static server will do. */
 const LINKING: LinkingOptions<{ Tabs: NavigatorScreenParams<{ Home: undefined }> }> = {

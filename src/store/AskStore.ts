@@ -2,7 +2,7 @@ import { action, makeObservable, observable, runInAction } from 'mobx';
 import uuid from 'react-native-uuid';
 import { FREE_QUESTIONS, QUESTION_LIMIT } from '../constants/limits';
 import { overLimit } from '../helpers/text';
-import type { Answer } from '../services/answers/answerSource';
+import { aiSource, answerQuestion, type Answer } from '../services/answers/answerSource';
 import { timestamp } from '../services/clock/clock';
 import type { Services } from '../services/services';
 import type { Archive } from '../services/storage/Archive';
@@ -95,7 +95,7 @@ export class AskStore {
   private async answer(question: string): Promise<Answer> {
     const { birth, settings, today } = this.peers;
     const { systemAi, remoteModel } = this.services;
-    const { aiSource, answerQuestion } = await import('../services/answers/answerSource');
+
     await settings.refreshAiStatus();
 
     // The address is read only when its turn comes, so a wipe or a change of mind stops the request.

@@ -19,11 +19,11 @@ export class WidgetFeed {
     this.stop = reaction(
       () => birth.profile && `${today.dayNumber} ${today.timeZone}`,
       (day) => {
-        if (!day) return;
-        // A widget that cannot be written is tried again at the next launch or midnight.
-        this.queue(async () => this.widgets?.publish(this.clock.now(), today.timeZone)).catch(
-          () => undefined,
-        );
+        // Before onboarding the widget is given its empty face. A write that fails is tried again
+        // at the next launch or midnight.
+        this.queue(async () =>
+          day ? this.widgets?.publish(this.clock.now(), today.timeZone) : this.widgets?.clear(),
+        ).catch(() => undefined);
       },
       { fireImmediately: true },
     );

@@ -1,3 +1,11 @@
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-localization', () => {
+  const calendars = [{ timeZone: 'America/Guatemala' }];
+  return { getCalendars: () => calendars, useCalendars: () => calendars };
+});

@@ -11,6 +11,9 @@ interface Props extends TextProps {
   readonly heading?: 1 | 2 | 3;
 }
 
+/** Large type grows less than body text, so that a Long Count stays on one line. */
+const LARGE_TEXT_GROWTH = 1.7;
+
 export function Txt({
   kind = 'body',
   ink = 'text',
@@ -24,6 +27,7 @@ export function Txt({
   return (
     <Text
       {...asHeading}
+      maxFontSizeMultiplier={kind === 'value' || kind === 'display' ? LARGE_TEXT_GROWTH : undefined}
       {...rest}
       style={[TYPE[kind], { color, flexShrink: 1 }, centred && { textAlign: 'center' }, style]}
     />

@@ -19,9 +19,9 @@ import { BoundField, VERBATIM } from './Field';
 const ERAS: readonly Era[] = ['CE', 'BCE'];
 
 const PARTS = [
-  { name: 'day', label: 'Day', placeholder: '1–31', inputMode: 'numeric', width: 68 },
-  { name: 'month', label: 'Month', placeholder: 'May or 5', inputMode: 'text', width: 112 },
-  { name: 'year', label: 'Year', placeholder: 'YYYY', inputMode: 'numeric', width: 80 },
+  { name: 'day', label: 'Day', placeholder: '1–31', inputMode: 'numeric', width: 62 },
+  { name: 'month', label: 'Month', placeholder: 'May or 5', inputMode: 'text', width: 100 },
+  { name: 'year', label: 'Year', placeholder: 'YYYY', inputMode: 'numeric', width: 72 },
 ] as const;
 const NAMES = PARTS.map(({ name }) => name);
 
@@ -53,6 +53,7 @@ export function DateInputs(): JSX.Element {
               quiet
               contentStyle={{ paddingHorizontal: 12, minWidth: 0 }}
               onChangeText={(text) => change(part.name, text)}
+              blurOnSubmit={part.name === 'year'}
               onSubmitEditing={() =>
                 NAMES.slice(index + 1, index + 2).forEach((next) => setFocus(next))
               }

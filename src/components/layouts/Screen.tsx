@@ -1,4 +1,5 @@
-import type { JSX, ReactNode, Ref } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useCallback, useContext, useRef, type JSX, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { COLUMN, RADIUS, SPACE, TARGET } from '../../constants/theme';
@@ -7,6 +8,7 @@ import { Tap } from '../base/Tap';
 import { Txt } from '../base/Txt';
 import { themed } from '../hooks/theme';
 import { useRoutes } from '../hooks/useRoutes';
+import { ScrollToContext } from './KeptInView';
 
 interface Props {
   readonly title: string;
@@ -16,7 +18,6 @@ interface Props {
   readonly footer?: ReactNode;
   /** The children do their own scrolling. */
   readonly list?: boolean;
-  readonly scrollRef?: Ref<ScrollView>;
 }
 
 export const column = StyleSheet.create({
@@ -30,12 +31,36 @@ export const column = StyleSheet.create({
   },
 });
 
+function Column({ children }: { readonly children: ReactNode }): JSX.Element {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const scrollTo = useCallback((view: View) => {
+    if (!content.current) return;
+    view.measureLayout(content.current, (_x, y) =>
+      scroller.current?.scrollTo({ y: y - SPACE.sm, animated: false }),
+    );
+  }, []);
+  return (
+    <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled">
+      <View ref={content} collapsable={false} style={column.content}>
+        <ScrollToContext value={scrollTo}>{children}</ScrollToContext>
+      </View>
+    </ScrollView>
+  );
+}
+
 /** A header, a scrolling column and a footer, clear of the system bars and the keyboard. */
-export function Screen({ title, onBack, children, footer, list, scrollRef }: Props): JSX.Element {
+export function Screen({ title, onBack, children, footer, list }: Props): JSX.Element {
   const styles = useStyles();
+  // The tab bar, where there is one, already keeps clear of the home indicator.
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView role="main" style={styles.page}>
+      <SafeAreaView
+        role="main"
+        edges={aboveTabs ? ['top', 'left', 'right'] : undefined}
+        style={styles.page}
+      >
         <View style={styles.header}>
           {onBack && (
             <Tap aria-label="Back" onPress={onBack} style={styles.back}>
@@ -46,18 +71,7 @@ export function Screen({ title, onBack, children, footer, list, scrollRef }: Pro
             {title}
           </Txt>
         </View>
-        {list ? (
-          children
-        ) : (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={column.content}
-          >
-            {children}
-          </ScrollView>
-        )}
+        {list ? children : <Column>{children}</Column>}
         {footer && <View style={[column.content, styles.footer]}>{footer}</View>}
       </SafeAreaView>
     </KeyboardAvoidingView>

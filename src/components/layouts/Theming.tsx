@@ -1,14 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type JSX, type ReactNode } from 'react';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { RADIUS } from '../../constants/theme';
 import { usePalette } from '../hooks/theme';
 
-/** Gives Paper's components our colours. */
+/** Lays our colours over Paper's default theme. Importing a theme by name would bundle all of Paper. */
 export function Theming({ children }: { readonly children: ReactNode }): JSX.Element {
   const palette = usePalette();
+  const base = useTheme();
   const theme = useMemo(() => {
-    const base = palette.dark ? MD3DarkTheme : MD3LightTheme;
     const colors = {
       ...base.colors,
       primary: palette.accent,
@@ -20,8 +20,8 @@ export function Theming({ children }: { readonly children: ReactNode }): JSX.Ele
       inverseSurface: palette.text,
       inverseOnSurface: palette.card,
     };
-    return { ...base, colors, roundness: RADIUS.button };
-  }, [palette]);
+    return { ...base, dark: palette.dark, colors, roundness: RADIUS.button };
+  }, [base, palette]);
   return (
     <ThemeProvider theme={theme}>
       <StatusBar style="auto" />

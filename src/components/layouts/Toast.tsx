@@ -15,6 +15,7 @@ export const Toast = observer(function Toast(): JSX.Element | null {
     <Snackbar
       key={notices.current.serial}
       visible
+      testID="toast"
       duration={SHOWN_MS}
       onDismiss={notices.dismiss}
       wrapperStyle={{ bottom: ABOVE_TAB_BAR, paddingBottom: bottom, pointerEvents: 'none' }}

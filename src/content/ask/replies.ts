@@ -27,6 +27,10 @@ export const FIXED_REPLIES = {
     'Birth time and place never change the count, which depends on the date alone. Add them under Edit birth data, and the Chart tab offers Sky & Timing as context.',
   differ:
     'Calculators differ for a few known reasons: another correlation between the calendars, Julian dates for early history, a day that turns at sunrise or sunset, or Dreamspell, a modern system that skips leap days. The last section of the Chart tab shows your day under the other correlations.',
+  badges:
+    'The badge on Home sets a day beside your birth day. Same sign comes every 20 days and Same tone every 13. A Kin return is both at once, every 260 days. All other days are Neutral. None of them is good or bad.',
+  calendar:
+    "The Maya calendar is several counts running together: the 260-day Tzolk'in of 13 tones and 20 signs, the 365-day Haab', and the Long Count, which numbers every day. Its cycles close and start again; none marks an end of the world. The Learn tab has a short article on each.",
   greeting: `Hello. I can explain your chart and today’s day. You could ask:\n${SUGGESTIONS}`,
   unknown: `I didn’t understand that one. I know your chart, today’s day and your returns. You could ask:\n${SUGGESTIONS}`,
 } as const;

@@ -40,7 +40,7 @@ export function numeralDrawing(n: number, upright = false): Drawing {
       : roundedBox(0, at, LENGTH, THICKNESS, 6);
   });
   return {
-    box: upright ? [0, 0, depth, LENGTH] : [0, 0, LENGTH, depth],
+    box: upright ? [-1, 0, depth + 2, LENGTH] : [0, -1, LENGTH, depth + 2],
     label: `${n}, written as ${[...counted(bars, 'bar'), ...counted(dots, 'dot')].join(' and ')}`,
     shapes: [{ d: [...dotPaths, ...barPaths].join(''), fill: 'line' }],
   };

@@ -74,7 +74,7 @@ function explained(pillar: OpenPillar, d: number): string {
       : `Your ${pillar.title} is ${pillar.value}.`;
   const prompt = `${OUR_PROMPT} ${signPromptsOf(d).reading} We pair your tone with ${tonePromptsOf(d).theme}.`;
   return [
-    `${head} ${pillar.about}`,
+    `${head}\n${pillar.about}`,
     bullets(pillar.details.map(factLine)),
     pillar.id === 'daySign' && prompt,
   ]

@@ -19,12 +19,15 @@ const SENTENCE_START = /(^|[.!?\n•]\s*(- )?|["“(]|^- )$/;
 const NUMBERED = [
   [
     'tone',
-    new RegExp(`\\btone(?: is| was| of| number|:)* (${CARDINAL})\\b|\\b(${ORDINAL}) tone\\b`, 'gi'),
+    new RegExp(
+      `\\btone(?: is| was| of| number|:)* (?!one of)(${CARDINAL})\\b|\\b(${ORDINAL}) tone\\b`,
+      'gi',
+    ),
   ],
   [
     'lord',
     new RegExp(
-      `\\b(?:lord(?: of the night)?(?: is| was| number|:)* (${CARDINAL})|g[ -]?(\\d+))\\b|\\b(${ORDINAL}) (?:night )?lord\\b`,
+      `\\b(?:lord(?: of the night)?(?: is| was| number|:)* (?!one of)(${CARDINAL})|g[ -]?(\\d+))\\b|\\b(${ORDINAL}) (?:night )?lord\\b`,
       'gi',
     ),
   ],

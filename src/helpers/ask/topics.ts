@@ -30,10 +30,10 @@ const words = (...alternatives: string[]): RegExp =>
 
 const PILLAR_PATTERNS: Record<PillarId, RegExp> = {
   longCount: words(
-    'long ?(count|date)|baktuns?|katuns?|tuns?|[wu]inals?|day number|initial series',
+    'long ?(count|date)|baktuns?|katuns?|tuns?|[wu]inals?|day number|initial series|(old|age) .*days',
   ),
   daySign: words(
-    '(day ?)?signs?|tones?|t[sz]olkin|cholqij|na[wgh]u?al|glyph|kin|kiche|colonial|animal|symbol|my number',
+    '(day ?)?signs?|tones?|t[sz]olkin|cholqij|na[wgh]u?al|glyph|kin|kiche|colonial|animal|symbol|zodiac|my (number|day|name)|meaning of (the|my)|does \\d\\d? mean',
   ),
   haab: words('haab|month|[wu]ayeb|365|solar year'),
   calendarRound: words('calend[ae]r ?round|18,?980|full name|52 year cycle'),
@@ -43,7 +43,9 @@ const PILLAR_PATTERNS: Record<PillarId, RegExp> = {
   weekBearer: words(
     'week ?bearer|trecena|(13|thirteen) day|wavespell|my week (sign|carrier)|(bears|carries|bearer of) (my|the) week',
   ),
-  yearBearer: words('year ?(bearer|carrier)|(bears|carries|bearer of) (my|the) (birth )?year|mam'),
+  yearBearer: words(
+    'year ?(bearer|carrier)|(bears|carries|bearer of) (my|the) (birth )?year|mam|my year(?=\\W*$)',
+  ),
   station819: words('819|stations?'),
 };
 
@@ -59,8 +61,12 @@ const RETURNS = words(
   'returns?|anniversary|(next|maya\\w*|tzolkin|haab) birthday|comes? (a?round|back|up again)|repeats?|recurs?',
   'when .*(again|next)|(how long|days) (until|till)',
 );
+const CYCLE_WORDS = words(
+  '(my|next|kin|a|the|year) returns?|returns|anniversary|birthday|my day|cycle',
+);
+const COUNT_IN_FUTURE = /^(what|which) .*\bwill\b.* be( (on|in|tomorrow|next)\b.*|\W*)$/;
 const PREDICTION = words(
-  'predict\\w*|foretell|future|fortune|destin\\w+|fate|horoscope|luck\\w*|lottery|(going to|gonna)|in store|(should|shall) (i|we) (?!(know|reflect|focus|think|do today))',
+  'predict\\w*|foretell|future|fortune|destin\\w+|fate|horoscope|luck\\w*|lottery|(going to|gonna)|in store|next for me|(should|shall) (i|we) (?!(know|reflect|focus|think|work on|watch|read|ask|(do|spend|approach|use) (today|the day)))',
   'will (?!you\\b)\\w+|(i|we|it) will|(good|bad|best|right) (day|time|year) (to|for)',
 );
 const OTHER_DAY = words(
@@ -71,6 +77,18 @@ const WORKING = words(
   'calculat\\w+|comput\\w+|(work|figure)(ed|s)? (\\w+ ){0,4}out|(the|your|show) working|formulas?|maths?|arithmetic|derived?|steps|determined?',
   'how (did|do) you (get|know|find|arrive)|come from|why (is|am) (my|i)',
 );
+
+/** Questions about a term, not about the user's chart. */
+const EXPLAINERS: readonly (readonly [Topic, RegExp])[] = [
+  [
+    'badges',
+    /^what(s| is| does| do)( an?)? \W?(kin return|same sign|same tone|neutral|alignment)\W?( mean)?\W*$/,
+  ],
+  [
+    'calendar',
+    words('(how does|what is|whats|about|explain) the maya\\w* calendar|end of the world'),
+  ],
+];
 
 /** Topics that outrank the pillars a question names, in order. */
 const LEADING: readonly (readonly [Topic, RegExp])[] = [
@@ -90,7 +108,7 @@ const LEADING: readonly (readonly [Topic, RegExp])[] = [
   [
     'today',
     words(
-      'todays?|tonight|this (morning|evening)|right now|align\\w*|current (day|sign|tone|kin)|what day is it',
+      'todays?|tonight|this (morning|evening)|(right|it) now|align\\w*|current (day|sign|tone|kin)|what day is it',
     ),
   ],
   ['direction', words('directions?|colou?rs?|east|west|north|south|cardinal')],
@@ -106,28 +124,28 @@ const THEMES: readonly (readonly [Topic, RegExp])[] = [
   [
     'challenges',
     words(
-      'weak\\w*|challeng\\w+|struggl\\w+|shadow|flaws?|blind spots?|improve|grow(th)?|work on|watch out|bad at',
+      'weak\\w*|challeng\\w+|struggl\\w+|shadow|flaws?|blind spots?|improve|grow(th)?|work on|watch out|bad at|stress\\w*|(deal|cope) with|decisions?|habits?',
     ),
   ],
   [
     'work',
     words(
-      '(?<!(does|do) (\\w+ ){1,4})work|(about|for|at|my) work|careers?|jobs?|profession\\w*|vocation|business|colleagues?|study|studies',
+      '(?<!(does|do) (\\w+ ){1,4})work|(about|for|at|my) work|careers?|jobs?|profession\\w*|vocation|business|colleagues?|boss|study|studies',
     ),
   ],
   [
     'strengths',
     words(
-      'strengths?|strong|good at|gifts?|talents?|qualities|traits?|personality|character|kind of person|about me|who am i|purpose|reflect\\w*',
+      'strengths?|strong|good at|gifts?|talents?|qualities|traits?|personality|character|kind of person|about (me|myself)|who am i|am i an? \\w+|what am i like|creativ\\w+|leader\\w*|purpose|reflect\\w*',
     ),
   ],
 ];
 
 const OVERVIEW = words(
-  'chart|pillars|overview|summar\\w+|everything|birth ?(day|date)|born|what am i|maya\\w* (date|calendar)',
+  'chart|pillars|overview|summar\\w+|everything|birth ?(day|date)|born|what am i|maya\\w* date',
 );
 const GREETING =
-  /^(hi|hello|hey|hola|thanks|thank you|good (morning|evening)|help|what can (you|i) (do|ask))\b/;
+  /^(hi|hello|hey|hola|thanks|thank you|good (morning|evening)|help|how do i use|what can (you|i) (do|ask))\b/;
 
 function namedPillars(text: string): PillarId[] {
   const named = PILLAR_IDS.filter((id) => PILLAR_PATTERNS[id].test(text));
@@ -154,16 +172,14 @@ export function intentOf(question: string, chart: Chart): Intent {
   const topic = (): Topic => {
     if (DISTRESS.test(text)) return 'distress';
     if (ADVICE.test(text)) return 'advice';
-    const cyclical = pillars.length > 0 || /\b(returns?|anniversary|birthday)\b/.test(text);
-    if (
-      RETURNS.test(text) &&
-      cyclical &&
-      !/will \w+( \w+)? (return|come back)\b.* (to )?me\b|will (he|she|they|my ex)\b/.test(text)
-    )
-      return 'returns';
-    const aboutAnotherDay = otherDate || OTHER_DAY.test(text);
-    if (PREDICTION.test(text) && !(aboutAnotherDay && pillars.length > 0)) return 'prediction';
-    if (aboutAnotherDay) return 'otherDate';
+    const explainer = firstOf(EXPLAINERS);
+    if (explainer) return explainer;
+    const ofTheCalendar = pillars.length > 0 || CYCLE_WORDS.test(text);
+    if (RETURNS.test(text) && ofTheCalendar && !/\bis (it )?today\b/.test(text)) return 'returns';
+    // "What will my sign be?" asks for a count, not a prophecy.
+    const asksCount = pillars.length > 0 && COUNT_IN_FUTURE.test(text);
+    if (PREDICTION.test(text) && !asksCount) return 'prediction';
+    if (otherDate || OTHER_DAY.test(text)) return 'otherDate';
     const leading = firstOf(LEADING);
     if (leading) return leading;
     if (WORKING.test(text)) return 'working';

@@ -1,8 +1,12 @@
 import { signed, type Step } from '../../engine';
 
+/** Keeps a short rounded term on one line. */
+const unbroken = (sum: string): string =>
+  sum.replace(/⌊[^⌋]{1,12}⌋/g, (term) => term.replace(/ /g, '\u00a0'));
+
 /** A step's three lines: the formula, the formula with its numbers, and the result. */
 export const stepLines = (step: Step): [string, string, string] => [
-  `${step.symbol} = ${step.formula}`,
-  `= ${step.substituted}`,
+  `${step.symbol} = ${unbroken(step.formula)}`,
+  `= ${unbroken(step.substituted)}`,
   `= ${signed(step.result)}${step.meaning ? ` → ${step.meaning}` : ''}`,
 ];

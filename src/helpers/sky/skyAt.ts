@@ -51,14 +51,14 @@ export function skyAt(date: CivilDate, time: string, place: Place): Sky {
   const midnight = (jdnOf(date) - JDN_OF_1970) * DAY;
   const { instant, oddity } = clock.instantOf(midnight + minutesOfClock(time) * MINUTE);
   const start = clock.instantOf(midnight).instant;
-  const length = (clock.instantOf(midnight + DAY).instant - start) / DAY;
+  // A date that a place skipped whole, as Samoa did in 2011, is read on the clock it had before.
+  const length = (clock.instantOf(midnight + DAY).instant - start) / DAY || 1;
   const observer = new Astronomy.Observer(place.lat, place.lon, 0);
 
   const crossing = (direction: 1 | -1): string | undefined => {
     const found = Astronomy.SearchRiseSet(Body.Sun, observer, direction, new Date(start), length);
     if (!found) return undefined;
-    const minutes = Math.round((clock.wallOf(found.date.getTime()) - midnight) / MINUTE);
-    return formatClock(Math.min(minutes, 1439));
+    return formatClock(Math.floor(mod(clock.wallOf(found.date.getTime()), DAY) / MINUTE));
   };
 
   const moment = new Date(instant);

@@ -1,5 +1,4 @@
-import { useRef, type JSX } from 'react';
-import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import type { JSX } from 'react';
 import { Action } from '../../components/base/Action';
 import { Icon } from '../../components/base/Icon';
 import { Notice, Waiting } from '../../components/base/Notice';
@@ -8,6 +7,7 @@ import { Tap } from '../../components/base/Tap';
 import { Problem, Txt } from '../../components/base/Txt';
 import { Field } from '../../components/form/Field';
 import { themed } from '../../components/hooks/theme';
+import { KeptInView } from '../../components/layouts/KeptInView';
 import { Screen } from '../../components/layouts/Screen';
 import { RADIUS } from '../../constants/theme';
 import { SUGGESTED_QUESTIONS } from '../../content/ask/replies';
@@ -48,9 +48,8 @@ function Composer({ typed, pending, problem, allowance, onType, onSend }: AskMod
 }
 
 export function AskView(model: AskModel): JSX.Element {
-  const { messages, load, isPro, pending, onType, onEarlier } = model;
-  const scroller = useRef<ScrollView>(null);
-  const revealed = useRef<string>(undefined);
+  const { messages, load, isPro, pending, browsing, onType, onEarlier } = model;
+
   const exchanges = [
     ...(messages ?? []).map((message) => ({
       key: message.id,
@@ -61,15 +60,8 @@ export function AskView(model: AskModel): JSX.Element {
   ];
   const newest = exchanges.at(-1)?.key;
 
-  // A new answer is read from its top, so scroll to its question and not to the end.
-  const reveal = (key: string, { nativeEvent }: LayoutChangeEvent): void => {
-    if (key !== newest || key === revealed.current) return;
-    revealed.current = key;
-    scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
-  };
-
   return (
-    <Screen title="Ask" scrollRef={scroller} footer={<Composer {...model} />}>
+    <Screen title="Ask" footer={<Composer {...model} />}>
       {!messages && <Waiting load={load} what="your questions" />}
       {messages && exchanges.length === 0 && (
         <Notice
@@ -86,13 +78,10 @@ export function AskView(model: AskModel): JSX.Element {
       )}
       {messages && onEarlier && <Action label="Show earlier questions" onPress={onEarlier} />}
       {exchanges.map(({ key, ...exchange }) => (
-        <View
-          key={key}
-          aria-live={key === newest ? 'polite' : undefined}
-          onLayout={(event) => reveal(key, event)}
-        >
+        // A new answer is read from its top, so the chat scrolls to its question and not to the end.
+        <KeptInView key={key} active={key === newest && !browsing}>
           <Exchange {...exchange} isPro={isPro} />
-        </View>
+        </KeptInView>
       ))}
     </Screen>
   );

@@ -68,7 +68,7 @@ export const Exchange = memo(function Exchange({ question, message, isPro }: Pro
       <Stack style={[styles.bubble, styles.own]}>
         <Txt selectable>{question}</Txt>
       </Stack>
-      <Stack gap="sm" style={[styles.bubble, styles.answer]}>
+      <Stack gap="sm" aria-live="polite" style={[styles.bubble, styles.answer]}>
         {message ? (
           <Answer message={message} hidden={message.usesPro && !isPro} />
         ) : (

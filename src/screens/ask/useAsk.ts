@@ -16,6 +16,8 @@ export interface AskModel {
   readonly pending: string | undefined;
   readonly problem: string | undefined;
   readonly allowance: string;
+  /** The user has gone back through the chat, which must then stay where it is. */
+  readonly browsing: boolean;
   readonly onType: (text: string) => void;
   readonly onSend: () => void;
   readonly onEarlier: (() => void) | undefined;
@@ -39,8 +41,12 @@ export function useAsk(): AskModel {
     allowance: pro.isPro
       ? 'No daily limit with Pro'
       : `${ask.questionsLeft} of ${FREE_QUESTIONS} left today`,
+    browsing: count > PAGE,
     onType: (text) => ask.type(text),
-    onSend: () => void ask.send().then((next) => next === 'paywall' && routes.navigate('Paywall')),
+    onSend() {
+      setCount(PAGE);
+      void ask.send().then((next) => next === 'paywall' && routes.navigate('Paywall'));
+    },
     onEarlier: names.length > count ? () => setCount(count + 3 * PAGE) : undefined,
   };
 }

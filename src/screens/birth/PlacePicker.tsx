@@ -7,6 +7,7 @@ import { Stack } from '../../components/base/Stack';
 import { Txt } from '../../components/base/Txt';
 import { BoundField, VERBATIM } from '../../components/form/Field';
 import { useLoad } from '../../components/hooks/useLoad';
+import { KeptInView } from '../../components/layouts/KeptInView';
 import type { Place } from '../../types/place';
 import type { BirthValues } from './useBirthForm';
 
@@ -60,8 +61,9 @@ export function PlacePicker(): JSX.Element {
       </Stack>
     );
   }
+  const searching = query.trim().length > 1;
   return (
-    <Stack gap="xs">
+    <KeptInView active={searching}>
       <BoundField
         control={control}
         name="placeQuery"
@@ -69,7 +71,7 @@ export function PlacePicker(): JSX.Element {
         placeholder="Search for a town"
         {...VERBATIM}
       />
-      {query.trim().length > 1 && <Results query={query} onPick={pick} />}
-    </Stack>
+      {searching && <Results query={query} onPick={pick} />}
+    </KeptInView>
   );
 }

@@ -38,7 +38,7 @@ export const ChartBody = observer(function ChartBody({
   return (
     <>
       <ChartHero day={chart.dayNumber} />
-      <Line gap="sm" wrap>
+      <Line gap="sm" wrap style={{ alignItems: 'stretch' }}>
         {all.map((action) => (
           <Action key={action.label} {...action} style={half} />
         ))}

@@ -20,11 +20,11 @@ import { otherNames } from '../../helpers/chart/describeChart';
 function LongCountColumn({ day }: { readonly day: number }): JSX.Element {
   const count = longCountOf(day);
   return (
-    <Stack gap="sm">
+    <Stack gap="md">
       {PLACES.map(({ id, name }) => (
         <Line key={id} gap="sm">
           <View style={styles.numeral}>
-            <Numeral n={count[id]} size={36} />
+            <Numeral n={count[id]} size={32} />
           </View>
           <Stack>
             <Txt kind="label">{count[id]}</Txt>
@@ -46,7 +46,7 @@ export function ChartHero({ day }: { readonly day: number }): JSX.Element {
       </Txt>
       <Line wrap spread style={styles.top}>
         <Stack gap="sm" style={styles.name}>
-          <DayGlyph day={day} size={100} pedestal />
+          <DayGlyph day={day} size={96} pedestal />
           <Stack>
             <Txt kind="display" heading={2}>
               {formatTzolkin(day)}
@@ -67,6 +67,6 @@ export function ChartHero({ day }: { readonly day: number }): JSX.Element {
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start', columnGap: SPACE.xs },
-  name: { flexGrow: 1, flexBasis: 152 },
-  numeral: { width: 36 },
+  name: { flexGrow: 1, flexBasis: 156 },
+  numeral: { width: 32 },
 });

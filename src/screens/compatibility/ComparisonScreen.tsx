@@ -7,7 +7,7 @@ import { Notice } from '../../components/base/Notice';
 import { Line, Stack } from '../../components/base/Stack';
 import { Txt } from '../../components/base/Txt';
 import { DayGlyph } from '../../components/glyphs/Picture';
-import { themed } from '../../components/hooks/theme';
+import { themed, useTextWidth } from '../../components/hooks/theme';
 import { useRoutes } from '../../components/hooks/useRoutes';
 import { DeleteAction } from '../../components/layouts/DeleteAction';
 import { InnerScreen } from '../../components/layouts/Screen';
@@ -48,6 +48,7 @@ function SideBySide({
   readonly label: string;
 }): JSX.Element {
   const styles = useStyles();
+  const flexBasis = useTextWidth(100);
   return (
     <Card>
       <Line style={styles.pair}>
@@ -69,9 +70,14 @@ function SideBySide({
             <Txt kind="caption" ink={shared ? 'accent' : 'muted'}>
               {title}
             </Txt>
-            <Line style={styles.pair}>
+            <Line wrap style={styles.pair}>
               {[fact.own, fact.other].map((value, side) => (
-                <Txt key={side} kind="label" ink={shared ? 'accent' : 'text'} style={styles.side}>
+                <Txt
+                  key={side}
+                  kind="label"
+                  ink={shared ? 'accent' : 'text'}
+                  style={{ flexGrow: 1, flexBasis }}
+                >
                   {value}
                 </Txt>
               ))}
@@ -121,7 +127,7 @@ export const ComparisonScreen = observer(function ComparisonScreen({
 
 const useStyles = themed((palette) => ({
   pair: { alignItems: 'flex-start' },
-  side: { flex: 1 },
+
   fact: {
     paddingTop: SPACE.sm,
     borderTopWidth: StyleSheet.hairlineWidth,

@@ -77,7 +77,7 @@ export function HistoryView({
   const noMatch = load.done && query !== '' && readings.length === 0;
   return (
     <InnerScreen title="History" list>
-      <Stack style={column.content}>
+      <Stack style={[column.content, styles.search]}>
         <Field
           label="Search readings"
           unlabelled
@@ -112,4 +112,7 @@ export function HistoryView({
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  search: { paddingBottom: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+});

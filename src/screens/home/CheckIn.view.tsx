@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { useState, type JSX } from 'react';
 import { Action } from '../../components/base/Action';
 import { Card } from '../../components/base/Card';
 import { Icon } from '../../components/base/Icon';
@@ -8,6 +8,7 @@ import { Problem, Txt } from '../../components/base/Txt';
 import { Choice } from '../../components/form/Choice';
 import { Field } from '../../components/form/Field';
 import { themed } from '../../components/hooks/theme';
+import { KeptInView } from '../../components/layouts/KeptInView';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { MOOD_NAMES } from '../../content/moods';
 import { MOODS } from '../../types/records';
@@ -24,6 +25,7 @@ export function CheckInView({
   onComplete,
 }: CheckInModel): JSX.Element {
   const styles = useStyles();
+  const [writing, setWriting] = useState(false);
   return (
     <Card style={styles.card}>
       <Stack gap="sm">
@@ -51,16 +53,20 @@ export function CheckInView({
           <Txt>{action}</Txt>
         </Tap>
       </Stack>
-      <Field
-        label="Reflection"
-        placeholder="Optional: a few words for yourself"
-        multiline
-        limit={limit}
-        problem={tooLong}
-        value={form.reflection}
-        onChangeText={(reflection) => onEdit({ reflection })}
-        contentStyle={styles.reflection}
-      />
+      <KeptInView active={writing}>
+        <Field
+          label="Reflection"
+          placeholder="Optional: a few words for yourself"
+          multiline
+          limit={limit}
+          problem={tooLong}
+          value={form.reflection}
+          onChangeText={(reflection) => onEdit({ reflection })}
+          onFocus={() => setWriting(true)}
+          onBlur={() => setWriting(false)}
+          contentStyle={styles.reflection}
+        />
+      </KeptInView>
       <Problem text={problem} />
       {state === 'completed' ? (
         <Line gap="sm" aria-live="polite" style={styles.completed}>

@@ -1,9 +1,9 @@
 import { memo, useRef, type JSX } from 'react';
-import { ScrollView, type LayoutChangeEvent } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Tap } from '../../components/base/Tap';
 import { Txt } from '../../components/base/Txt';
 import { SignGlyph } from '../../components/glyphs/Picture';
-import { themed, useTextWidth } from '../../components/hooks/theme';
+import { themed } from '../../components/hooks/theme';
 import { RADIUS, SPACE } from '../../constants/theme';
 import {
   dateOfDayNumber,
@@ -32,20 +32,19 @@ function shortDate(day: number): string {
 /** Nine days back and ten ahead, opened with today in the middle. */
 export const DayStrip = memo(function DayStrip({ today, shown, onPick }: Props): JSX.Element {
   const styles = useStyles();
-  const width = useTextWidth(66);
+  const measured = useRef({ strip: 0, middleOfToday: 0 });
   const scroller = useRef<ScrollView>(null);
-  const centre = ({ nativeEvent }: LayoutChangeEvent): void =>
-    scroller.current?.scrollTo({
-      x: DAYS_BACK * (width + SPACE.xs) + (width - nativeEvent.layout.width) / 2,
-      animated: false,
-    });
+  const centre = (latest: Partial<typeof measured.current>): void => {
+    const { strip, middleOfToday } = Object.assign(measured.current, latest);
+    scroller.current?.scrollTo({ x: middleOfToday - strip / 2, animated: false });
+  };
 
   return (
     <ScrollView
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onLayout={centre}
+      onLayout={({ nativeEvent: { layout } }) => centre({ strip: layout.width })}
       style={styles.strip}
       contentContainerStyle={styles.days}
     >
@@ -55,7 +54,13 @@ export const DayStrip = memo(function DayStrip({ today, shown, onPick }: Props):
           aria-label={`${day === today ? 'Today' : formatDay(day)}: ${formatTzolkin(day)}`}
           accessibilityState={{ selected: day === shown }}
           onPress={() => onPick(day)}
-          style={[styles.day, { width }, day === shown && styles.shown]}
+          onLayout={
+            day === today
+              ? ({ nativeEvent: { layout } }) =>
+                  centre({ middleOfToday: layout.x + layout.width / 2 })
+              : undefined
+          }
+          style={[styles.day, day === shown && styles.shown]}
         >
           <Txt kind="caption" ink={day === today ? 'accent' : 'muted'}>
             {day === today ? 'Today' : shortDate(day)}
@@ -78,6 +83,8 @@ const useStyles = themed((palette) => ({
   day: {
     alignItems: 'center',
     gap: SPACE.xs,
+    minWidth: 66,
+    paddingHorizontal: SPACE.xs,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.card,
     borderWidth: 1.5,

@@ -1,0 +1,91 @@
+import { createServer } from 'node:http';
+import { storedReadings } from '../bench/storedData';
+import { expect, free, pro, test, TODAY } from './app';
+
+test('check 4: the fourth question opens the Paywall and is kept', async ({ app }) => {
+  await app.open(free());
+  await app.tab('Ask');
+  for (const left of [2, 1, 0]) {
+    await app.ask('What is my sign?');
+    await app.sees(`${left} of 3 left today`);
+  }
+  await app.field('Your question').fill('Who is my Night Lord?');
+  await app.tap('Send');
+  await app.tap('Yearly');
+  await expect(app.field('Your question')).toHaveValue('Who is my Night Lord?');
+  await app.tap('Send');
+  await expect(app.text('Your Night Lord is G1')).toBeInViewport();
+
+  await app.more('Settings');
+  await app.tap('End test purchase');
+  await app.tab('Ask');
+  await app.sees('shows again with Pro');
+  await app.lacks('G1');
+});
+
+test('check 5: offline, with no system AI, the fallback answers and cites its facts', async ({
+  app,
+  context,
+}) => {
+  await app.open(free());
+  await app.sees('Your Day Sign');
+  await context.setOffline(true);
+  await app.tab('Ask');
+  await app.ask('whats my long count');
+  await app.sees('Long Count: 12.18.17.2.15');
+  await app.sees('Source: fallback');
+});
+
+test('remote AI is turned on with consent, answers, and falls back when its server is gone', async ({
+  app,
+  page,
+}) => {
+  const server = createServer((_request, response) => {
+    response.writeHead(200, {
+      'access-control-allow-origin': '*',
+      'access-control-allow-headers': 'content-type',
+    });
+    response.end(JSON.stringify({ choices: [{ message: { content: '<i>8 Men</i> is yours.' } }] }));
+  });
+  await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
+  const origin = `http://127.0.0.1:${server.address().port}`;
+  app.allowed.push(origin);
+
+  await app.open(free());
+  await app.more('Settings');
+  await page.getByRole('switch', { name: 'Remote AI' }).click();
+  await app.sees('reveal your birth date');
+  await app.field('Server address').fill(origin);
+  await app.tap('Agree and turn on');
+  await expect(page.getByRole('switch', { name: 'Remote AI' })).toBeChecked();
+  await app.tab('Ask');
+  await app.ask('What is my sign?');
+  await app.sees('<i>8 Men</i> is yours.');
+  await app.sees('Source: remote AI');
+
+  server.closeAllConnections();
+  server.close();
+  await app.ask('What is my tone?');
+  await app.sees('Source: fallback');
+});
+
+test('check 11: a wipe asks twice, returns to onboarding and leaves History empty', async ({
+  app,
+}) => {
+  await app.open({ ...pro(), ...storedReadings(TODAY, 5, 40) });
+  await app.field('Reflection').fill('A draft');
+  await app.more('Settings');
+  await app.sees('no cloud is connected');
+  await app.tap('Wipe all data');
+  await app.button('Continue').dblclick();
+  await app.sees('Are you sure?');
+  await app.tap('Wipe everything');
+  await app.sees('Every day has a name');
+  expect(Object.keys(await app.stored())).toEqual(['maya.test-store-account']);
+
+  await app.onboard();
+  await app.more('History');
+  await app.tap('Unlock with Pro');
+  await app.tap('Restore purchases');
+  await app.sees('No readings yet');
+});

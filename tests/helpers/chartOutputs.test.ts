@@ -1,0 +1,86 @@
+import { daySignDrawing, numeralDrawing } from '../../src/content/drawings';
+import { chartHtml } from '../../src/helpers/chart/chartHtml';
+import { chartText } from '../../src/helpers/chart/chartText';
+import { describeChart } from '../../src/helpers/chart/describeChart';
+import { otherReckonings } from '../../src/helpers/chart/otherReckonings';
+import { actionOf, readingOf } from '../../src/helpers/dailyWords';
+import { moodCounts } from '../../src/helpers/moodCounts';
+import { readingMatcher } from '../../src/helpers/readingSearch';
+import { ymd } from '../support/dates';
+
+const PRO_VALUES = ['G1', 'Lamat', '8 June 1990', '5 Manik', '553 days', '12.18.15.11.2', 'north'];
+
+test.each([
+  ['the description', JSON.stringify],
+  ['shared text', chartText],
+  ['the PDF', chartHtml],
+])('%s holds Pro values only with Pro', (_name, render) => {
+  const [free, pro] = [false, true].map((isPro) => render(describeChart(ymd(1990, 6, 15), isPro)));
+  expect(PRO_VALUES.filter((value) => free.includes(value))).toEqual([]);
+  expect(PRO_VALUES.filter((value) => pro.includes(value))).toEqual(PRO_VALUES);
+  expect(free).toContain('12.18.17.2.15');
+});
+
+test.each([
+  [ymd(-3113, 8, 11), 'Monuments write it 13.0.0.0.0'],
+  [ymd(-3113, 8, 10), '12.19.19.17.19 (previous era)'],
+  [ymd(2022, 3, 30), 'outgoing bearer'],
+])('the chart of %j says %j', (date, note) => {
+  expect(chartText(describeChart(date, true))).toContain(note);
+});
+
+test('13.0.0.0.0 falls on 23 December 2012 under 584285, and on the 24th under 584286', () => {
+  const values = (day) =>
+    otherReckonings(describeChart(ymd(2012, 12, day), false)).map(({ value }) => value);
+  expect([values(21)[0], values(23)[1], values(24)[2]]).toEqual(['4 Ajaw', '4 Ajaw', '4 Ajaw']);
+});
+
+test('the Julian date is given up to the eve of the reform', () => {
+  const julian = (day) => otherReckonings(describeChart(ymd(1582, 10, day), false))[3]?.value;
+  expect([julian(14), julian(15)]).toEqual(['4 October 1582 (Julian)', undefined]);
+});
+
+test.each([
+  [1, '1, written as 1 dot', 1],
+  [10, '10, written as 2 bars', 2],
+  [19, '19, written as 3 bars and 4 dots', 7],
+])('the numeral %i', (n, label, marks) => {
+  const drawing = numeralDrawing(n);
+  expect([drawing.label, drawing.shapes[0].d.match(/M/g).length]).toEqual([label, marks]);
+});
+
+test('there are 20 different glyphs, and 260 different readings and actions', () => {
+  const distinct = (count, of) =>
+    new Set(Array.from({ length: count }, (_, n) => JSON.stringify(of(n)))).size;
+  expect(distinct(20, (n) => daySignDrawing(n).shapes)).toBe(20);
+  expect(distinct(260, actionOf)).toBe(260);
+  expect(distinct(260, (d) => readingOf(d, 0, true))).toBe(260);
+});
+
+test('moods are counted in their groups', () => {
+  const readings = [
+    { date: '2012-12-21', checkInMood: 5 },
+    { date: '2012-12-22', checkInMood: 1 },
+    { date: '2012-12-23', checkInMood: 5 },
+    { date: '2012-12-24' },
+  ];
+  expect(moodCounts(readings, 2, (d) => d % 2)).toEqual([
+    [0, 0, 0, 0, 2],
+    [1, 0, 0, 0, 0],
+  ]);
+});
+
+test.each([
+  ['CAFE', true],
+  ['slow  walk', true],
+  ['12 K’an', true],
+  ['2 kan', false],
+  ['27/3/2026', true],
+  ['march 2026', true],
+  ['7 March 2026', false],
+  ['.*', false],
+])('History search for %j: %s', (query, found) => {
+  expect(
+    readingMatcher(query)({ date: '2026-03-27', reflection: 'A walk to the café, slow.' }),
+  ).toBe(found);
+});

@@ -1,0 +1,81 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const copy = mkdtempSync(path.join(tmpdir(), 'maya-prebuild-'));
+const read = (file) => readFileSync(path.join(copy, file), 'utf8');
+const keysOf = (plist) => [...read(plist).matchAll(/<key>(.*?)<\/key>/g)].map(([, key]) => key);
+
+beforeAll(() => {
+  for (const entry of ['app.json', 'package.json', 'assets', 'plugins'])
+    cpSync(entry, path.join(copy, entry), { recursive: true });
+  symlinkSync(path.resolve('node_modules'), path.join(copy, 'node_modules'));
+  const template = path.resolve('node_modules/expo/template.tgz');
+  execFileSync(
+    process.execPath,
+    [path.resolve('scripts/expo.mjs'), 'prebuild', '--no-install', '--template', template],
+    { cwd: copy, stdio: 'pipe' },
+  );
+}, 300_000);
+
+afterAll(() => rmSync(copy, { recursive: true }));
+
+describe('iOS', () => {
+  test('the app may use its group and iCloud, and not push', () => {
+    expect(keysOf('ios/MayaCalendar/MayaCalendar.entitlements').sort()).toEqual([
+      'com.apple.developer.icloud-container-environment',
+      'com.apple.developer.icloud-container-identifiers',
+      'com.apple.developer.icloud-services',
+      'com.apple.developer.ubiquity-container-identifiers',
+      'com.apple.security.application-groups',
+    ]);
+  });
+
+  test('it asks for no permission, and takes the widget’s link', () => {
+    const info = 'ios/MayaCalendar/Info.plist';
+    expect(
+      keysOf(info).filter((key) =>
+        /UsageDescription|BackgroundModes|SupportsLiveActivities/.test(key),
+      ),
+    ).toEqual([]);
+    expect(read(info)).toContain('<string>mayacalendar</string>');
+  });
+
+  test('the widget has Home Screen and Lock Screen sizes, and shares the app’s group', () => {
+    expect(read('ios/ExpoWidgetsTarget/Today.swift')).toMatch(
+      /\.systemSmall.*\.accessoryCircular.*\.accessoryRectangular.*\.accessoryInline/,
+    );
+    for (const target of ['ExpoWidgetsTarget', 'MayaCalendar']) {
+      expect(read(`ios/${target}/${target}.entitlements`)).toContain('group.example.mayacalendar');
+    }
+  });
+});
+
+describe('Android', () => {
+  const manifest = () => read('android/app/src/main/AndroidManifest.xml');
+
+  test('the only permission is the network, for remote AI', () => {
+    const kept = manifest()
+      .match(/<uses-permission .*?>/g)
+      .filter((line) => !line.includes('tools:node="remove"'));
+    expect(kept).toEqual([expect.stringContaining('android.permission.INTERNET')]);
+  });
+
+  test('the widget is registered, and refreshes every 30 minutes', () => {
+    expect(manifest()).toMatch(/<receiver android:name=".widget.Today"/);
+    expect(manifest()).toContain('android:scheme="mayacalendar"');
+    expect(read('android/app/src/main/res/xml/widgetprovider_today.xml')).toContain(
+      'updatePeriodMillis="1800000"',
+    );
+  });
+
+  test('the storage cap is raised', () => {
+    expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=200$/m);
+  });
+
+  test('a release allows plain http on loopback only', () => {
+    expect(manifest()).toContain('android:networkSecurityConfig="@xml/network_rules"');
+    expect(read('android/app/src/main/res/xml/network_rules.xml')).not.toContain('base-config');
+  });
+});

@@ -1,0 +1,47 @@
+import { idle, launch, onboarded, reflections, write } from '../support/fakes';
+
+const unreachable = () => Promise.reject(new Error('Unreachable'));
+
+test.each([
+  ['cancelled', async () => 'cancelled'],
+  ['did not go through', unreachable],
+])('a purchase that was %s changes nothing', async (message, purchase) => {
+  const { pro, services } = await onboarded();
+  services.billing.purchase = purchase;
+  expect(await pro.purchase('pro.monthly')).toEqual({
+    ok: false,
+    message: expect.stringContaining(message),
+  });
+  expect([pro.isPro, services.secrets.data.size]).toEqual([false, 0]);
+});
+
+test('an unreachable store keeps the last entitlement and its check time', async () => {
+  const { pro, services } = await onboarded({}, { isPro: true });
+  Object.assign(services.billing, { getEntitlement: unreachable, restore: unreachable });
+  services.clock.set('2027-02-01T00:00Z');
+  const again = await launch(services);
+  expect((await again.pro.restore()).ok).toBe(false);
+  expect(again.pro.entitlement).toEqual({ ...pro.entitlement, isPro: true });
+});
+
+test('a lapse locks the four pillars again and deletes nothing', async () => {
+  const app = await onboarded();
+  const locked = () =>
+    app.birth.chart.pillars.filter((pillar) => pillar.locked).map(({ id }) => id);
+  await app.pro.purchase('pro.monthly');
+  await write(app, '2027-01-06', 'Kept');
+  expect(locked()).toEqual([]);
+
+  app.services.clock.set('2027-02-06T15:00Z');
+  await idle();
+  expect(locked()).toEqual(['nightLord', 'weekBearer', 'yearBearer', 'station819']);
+  expect(await reflections(app)).toEqual({ '2027-01-06': 'Kept' });
+});
+
+test('Restore purchases says so when there is nothing to restore', async () => {
+  const { pro } = await onboarded();
+  expect(await pro.restore()).toEqual({
+    ok: false,
+    message: 'There is no active purchase to restore.',
+  });
+});
