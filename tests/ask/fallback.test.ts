@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fallbackAnswer } from '../../src/helpers/ask/fallbackAnswer';
 import { isGrounded } from '../../src/helpers/ask/grounding';
 import { intentOf } from '../../src/helpers/ask/topics';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as engine from '../../src/engine';
 import { anyDay, oracleDate, ymd } from '../support/dates';
 
