@@ -164,7 +164,11 @@ test('the daily reading can be done by keyboard alone', async ({ app, page }) =>
   await reach(app.button('Continue'));
   await page.keyboard.press('Enter');
   await reach(app.field('Day'));
-  await page.keyboard.type('15\n6\n1990');
+  await page.keyboard.type('15\n');
+  await expect(app.field('Month')).toBeFocused();
+  await page.keyboard.type('6\n');
+  await expect(app.field('Year')).toBeFocused();
+  await page.keyboard.type('1990');
   await reach(app.button('Save'));
   await page.keyboard.press('Enter');
 
