@@ -20,27 +20,22 @@ export const flipEra = (year: number): number => 1 - year;
 export const isLeapYear = (year: number): boolean =>
   year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 
-/** The length of a month, in a leap year or a common one. */
-export function monthLength(month: number, leap: boolean): number {
-  if (month === 2) return leap ? 29 : 28;
-  return month === 4 || month === 6 || month === 9 || month === 11 ? 30 : 31;
-}
+// Nothing is negative after the March epoch, so % is mod and | 0 rounds down.
 
 /** Whole March-to-February years since the March epoch. */
 export const marchYear = (date: CivilDate): number =>
-  date.year + MARCH_EPOCH_YEARS - floorDiv(14 - date.month, 12);
+  date.year + MARCH_EPOCH_YEARS - (((14 - date.month) / 12) | 0);
 
 /** Whole months since the last 1 March. */
-export const marchMonth = (date: CivilDate): number => mod(date.month + 9, 12);
+export const marchMonth = (date: CivilDate): number => (date.month + 9) % 12;
 
 /** The days in the first m months from March. */
-export const daysInMarchMonths = (m: number): number => floorDiv(153 * m + 2, 5);
+export const daysInMarchMonths = (m: number): number => ((153 * m + 2) / 5) | 0;
 
 /** The Gregorian leap days in the first y March years. */
-export const leapDaysIn = (y: number): number =>
-  floorDiv(y, 4) - floorDiv(y, 100) + floorDiv(y, 400);
+export const leapDaysIn = (y: number): number => ((y / 4) | 0) - ((y / 100) | 0) + ((y / 400) | 0);
 
-/** The Julian Day Number of a Gregorian date. */
+/** The Julian Day Number of a Gregorian date, from the March epoch on. */
 export function jdnOf(date: CivilDate): number {
   const y = marchYear(date);
   const days = 365 * y + leapDaysIn(y) + daysInMarchMonths(marchMonth(date)) + date.day;

@@ -1,5 +1,5 @@
 export { cyclic, mod } from './arithmetic';
-export { chartFacts, type ChartFacts } from './chartFacts';
+export { chartFacts } from './chartFacts';
 export { jdnOf, julianOfJdn, type CivilDate } from './civil';
 export {
   CALENDAR_ROUND,
@@ -11,10 +11,9 @@ export {
   toneOf,
   TONES,
   trecenaStartOf,
-  tzolkinOf,
   yearStartOf,
-  type TzolkinDay,
 } from './cycles';
+export { factsOfDay, type ChartFacts, type TzolkinDay } from './dayFacts';
 export { dateOfDayNumber, dayNumberOf, GMT_CORRELATION } from './dayNumber';
 export * from './format';
 export { fromIsoDate, isIsoDate, toIsoDate } from './isoDate';

@@ -1,5 +1,3 @@
-import { floorDiv, mod } from './arithmetic';
-
 export interface LongCount {
   readonly baktun: number;
   readonly katun: number;
@@ -37,13 +35,13 @@ export const daysIntoEra = (d: number): number => (d < 0 ? d + ERA : d);
 
 /** The Long Count of day d; before day 0, the count of the previous era. */
 export function longCountOf(d: number): LongCount {
-  const n = daysIntoEra(d);
+  const n = daysIntoEra(d) | 0;
   return {
-    baktun: floorDiv(n, BAKTUN),
-    katun: floorDiv(mod(n, BAKTUN), KATUN),
-    tun: floorDiv(mod(n, KATUN), TUN),
-    winal: floorDiv(mod(n, TUN), WINAL),
-    kin: mod(n, WINAL),
+    baktun: (n / 144000) | 0,
+    katun: ((n % 144000) / 7200) | 0,
+    tun: ((n % 7200) / 360) | 0,
+    winal: ((n % 360) / 20) | 0,
+    kin: n % 20,
   };
 }
 

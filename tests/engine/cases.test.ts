@@ -45,10 +45,19 @@ test.each([
   expect(engine.stationQuarter(d).direction).toBe(direction);
 });
 
+test('the cycles hold back to the first day of the previous era', () => {
+  // 1,872,000 is a whole number of 260s and of 9s, and 280 more than a whole number of 365s.
+  expect(engine.formatCalendarRound(-1_872_000)).toBe("4 Ajaw 8 Sotz'");
+  expect(engine.factsOfDay(-1_872_000)).toMatchObject({
+    nightLord: 9,
+    yearBearer: { tone: 1, signIndex: 11 },
+  });
+});
+
 test("a station has tone 1 and its sign's own direction", () => {
   fc.assert(
     fc.property(anyDay, (d) => {
-      const { tone, signIndex } = engine.tzolkinOf(engine.stationOf(d));
+      const { tone, signIndex } = engine.factsOfDay(engine.stationOf(d));
       expect(tone).toBe(1);
       expect(engine.signAt(signIndex)).toMatchObject(engine.stationQuarter(d));
     }),

@@ -39,7 +39,7 @@ function arrangements({ numbers, month, eraLeads }: DateTokens): Arrangement[] {
 }
 
 function checked(typed: CivilDate, julian = false): DateReading {
-  const julianFault = julian ? dayFault(typed, typed.year % 4 === 0) : undefined;
+  const julianFault = julian ? dayFault(typed, (year) => year % 4 === 0) : undefined;
   const date = julian ? unwindJdn(jdnOfJulian(typed)).date : typed;
   const fault = julianFault ?? dateFault(date);
   return fault ? { problem: fault.message } : { date };

@@ -1,7 +1,4 @@
 import {
-  DAY_ZERO_HAAB,
-  DAY_ZERO_SIGN,
-  DAY_ZERO_TONE,
   HAAB,
   HAAB_MONTH,
   haabDayOf,
@@ -12,6 +9,7 @@ import {
   toneOf,
   TONES,
 } from '../cycles';
+import { DAY_ZERO_HAAB, DAY_ZERO_SIGN, DAY_ZERO_TONE } from '../dayFacts';
 import { formatCount, formatHaab, formatSign } from '../format';
 import { daysIntoEra, ERA, longCountOf, PLACES } from '../longCount';
 import { haabMonthAt } from '../names';

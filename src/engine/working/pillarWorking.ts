@@ -1,8 +1,6 @@
 import type { CivilDate } from '../civil';
 import {
   CALENDAR_ROUND,
-  DAY_ZERO_LORD,
-  DAY_ZERO_STATION,
   daysSinceStation,
   NIGHT_LORDS,
   nightLordOf,
@@ -13,6 +11,7 @@ import {
   trecenaStartOf,
   yearStartOf,
 } from '../cycles';
+import { DAY_ZERO_LORD, DAY_ZERO_STATION } from '../dayFacts';
 import { dayNumberOf } from '../dayNumber';
 import { formatCount, formatDay, formatNightLord, formatQuarter } from '../format';
 import { stationQuarter } from '../names';

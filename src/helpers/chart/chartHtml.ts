@@ -8,7 +8,7 @@ import {
   NOTATION,
   pillarWorking,
   PLACES,
-  tzolkinOf,
+  factsOfDay,
   type Step,
 } from '../../engine';
 import type { Drawing } from '../../types/drawing';
@@ -54,7 +54,7 @@ function section(head: string, steps: readonly Step[] = [], firstNumber = 1): st
 }
 
 function hero({ dayNumber: d }: Chart): string {
-  const { tone, signIndex } = tzolkinOf(d);
+  const { tone, signIndex } = factsOfDay(d);
   const column = PLACES.map(({ id, name }) => {
     const n = longCountOf(d)[id];
     return `<tr><td>${picture(numeralDrawing(n), 34)}</td>${tag('td', `${n} ${name}`)}</tr>`;
