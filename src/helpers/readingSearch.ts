@@ -1,16 +1,18 @@
 import { formatDay, formatTzolkin, readDate, toIsoDate } from '../engine';
 import type { Reading } from '../types/records';
 import { dayOfIso } from './localDate';
+import { holds, searchable, type Searchable } from './searchable';
 import { folded } from './text';
 
-const searchTexts = new WeakMap<Reading, string>();
+const searchTexts = new WeakMap<Reading, Searchable>();
 
 /** What a search looks through: the date, the day's name and the reflection. Made once. */
-export function searchTextOf(reading: Reading): string {
+export function searchTextOf(reading: Reading): Searchable {
   let text = searchTexts.get(reading);
   if (text === undefined) {
     const d = dayOfIso(reading.date);
-    text = ` ${folded(`${reading.date} ${formatDay(d)} ${formatTzolkin(d)} ${reading.reflection}`)}`;
+    const whole = `${reading.date} ${formatDay(d)} ${formatTzolkin(d)} ${reading.reflection}`;
+    text = searchable(` ${folded(whole)}`);
     searchTexts.set(reading, text);
   }
   return text;
@@ -27,5 +29,5 @@ export function readingMatcher(query: string): (reading: Reading) => boolean {
   const terms = (folded(query).match(/\b\d{1,2} [a-z]+|\S+/g) ?? []).map((term) =>
     /^\d+ /.test(term) ? ` ${term}` : term,
   );
-  return (reading) => terms.every((term) => searchTextOf(reading).includes(term));
+  return (reading) => terms.every((term) => holds(searchTextOf(reading), term));
 }

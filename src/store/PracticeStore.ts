@@ -2,6 +2,7 @@ import { computed, makeObservable } from 'mobx';
 import uuid from 'react-native-uuid';
 import { REFLECTION_LIMIT } from '../constants/limits';
 import { actionOf } from '../helpers/dailyWords';
+import { inBatches } from '../helpers/inBatches';
 import { dayOfIso } from '../helpers/localDate';
 import { searchTextOf } from '../helpers/readingSearch';
 import { runsOf, streakOn, type Run } from '../helpers/streak';
@@ -63,9 +64,10 @@ export class PracticeStore {
     return this.shelf.load([this.today.iso, ...this.drafts.byDate.keys()]);
   }
 
-  /** Reads every Reading, newest first, and readies it for search. */
-  loadAll(): Promise<void> {
-    return this.shelf.load([...this.shelf.names].reverse(), searchTextOf);
+  /** Reads every Reading and readies it for search. */
+  async loadAll(): Promise<void> {
+    await this.shelf.load();
+    await inBatches(this.shelf.present(), (batch) => batch.forEach(searchTextOf));
   }
 
   readingOn(date: string): Saved<Reading> | undefined {

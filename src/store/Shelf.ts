@@ -1,5 +1,6 @@
 import { createAtom, makeObservable, observable, runInAction } from 'mobx';
 import uuid from 'react-native-uuid';
+import { inBatches } from '../helpers/inBatches';
 import { mergeLineages, type Lineage } from '../helpers/merge';
 import type { Archive, Turn } from '../services/storage/Archive';
 import { RecordHeld } from '../services/storage/saveProblem';
@@ -9,10 +10,6 @@ import type { RecordKind } from './recordKinds';
 export type Lineages<T> = Record<string, Lineage<T>>;
 
 const DELETED = 'deleted/';
-/** Few enough that checking one batch does not hold up a tap. */
-const BATCH = 100;
-
-const breathe = (): Promise<void> => new Promise((resume) => setTimeout(resume));
 
 /** The records of one kind. It knows all their names at once, and reads each when it is wanted. */
 export class Shelf<T> {
@@ -48,12 +45,11 @@ export class Shelf<T> {
   }
 
   /** Reads the named records that are not in memory yet, and announces them once, at the end. */
-  async load(names: readonly string[] = this.names, onRead?: (record: T) => void): Promise<void> {
+  async load(names: readonly string[] = this.names): Promise<void> {
     const missing = names.filter((name) => !this.records.has(name));
-    for (let from = 0; from < missing.length; from += BATCH) {
-      if (from > 0) await breathe();
-      await this.archive.take(async (turn) => {
-        const batch = missing.slice(from, from + BATCH).filter((name) => !this.records.has(name));
+    await inBatches(missing, (wanted) =>
+      this.archive.take(async (turn) => {
+        const batch = wanted.filter((name) => !this.records.has(name));
         const found = await turn.readMany(
           batch.map((name) => this.kind.folder + name),
           this.kind.lineageSchema,
@@ -61,12 +57,10 @@ export class Shelf<T> {
         for (const name of batch) {
           const lineage = found.get(this.kind.folder + name);
           if (lineage?.versions.length === 0) await this.bury(turn, name, lineage);
-          const record = lineage && this.resolve(lineage);
-          this.records.set(name, record ?? null);
-          if (record) onRead?.(record);
+          this.records.set(name, (lineage && this.resolve(lineage)) ?? null);
         }
-      });
-    }
+      }),
+    );
     if (missing.length > 0) runInAction(() => this.recordsAtom.reportChanged());
   }
 
@@ -92,9 +86,7 @@ export class Shelf<T> {
       ...new Set([...this.names, ...this.deletedNames, ...Object.keys(theirs)]),
     ].sort();
     const merged: Lineages<T> = {};
-    for (let from = 0; from < names.length; from += BATCH) {
-      if (from > 0) await breathe();
-      const batch = names.slice(from, from + BATCH);
+    await inBatches(names, async (batch) => {
       const keys = batch.flatMap((name) => this.keysOf(name));
       const stored = await this.archive.take((turn) =>
         turn.readMany(keys, this.kind.lineageSchema),
@@ -108,7 +100,7 @@ export class Shelf<T> {
           if (!(error instanceof RecordHeld)) throw error;
         });
       }
-    }
+    });
     return merged;
   }
 

@@ -61,7 +61,7 @@ function hero({ dayNumber: d }: Chart): string {
   });
   return (
     `<div class="hero">${picture(numeralDrawing(tone, true), 84)}${picture(daySignDrawing(signIndex, true), 104)}` +
-    `<div class="name">${tag('b', formatCalendarRound(d))}${tag('p', otherNames(d))}</div>` +
+    `<div class="name">${tag('b', formatCalendarRound(d))}${tag('p', otherNames(signIndex))}</div>` +
     `<table class="column">${column.join('')}</table></div>`
   );
 }

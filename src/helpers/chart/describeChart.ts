@@ -120,7 +120,7 @@ export const pillarLine = ({ title, value }: OpenPillar): string =>
   factLine({ label: title, value });
 
 /** "K'iche' Tz'ikin · colonial Men". */
-export function otherNames(d: number): string {
-  const { kiche, colonial } = engine.signAt(engine.signIndexOf(d));
+export function otherNames(signIndex: number): string {
+  const { kiche, colonial } = engine.signAt(signIndex);
   return `K'iche' ${kiche} · colonial ${colonial}`;
 }

@@ -1,9 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import type { ComponentType, FunctionComponent, JSX } from 'react';
-import { Action } from '../../components/base/Action';
 import { Notice } from '../../components/base/Notice';
-import { useRoutes } from '../../components/hooks/useRoutes';
 import { InnerScreen } from '../../components/layouts/Screen';
+import { UnlockAction } from '../../components/layouts/UnlockAction';
 import { useDaybook } from '../../store/context';
 
 /** Shows a screen with Pro, and a lock without it, also when Pro lapses while it is open. */
@@ -13,7 +12,6 @@ export function proOnly<Props extends object>(
 ): FunctionComponent<Props> {
   return observer(function ProOnly(props: Props): JSX.Element {
     const { isPro } = useDaybook().pro;
-    const routes = useRoutes();
     if (isPro) return <Locked {...props} />;
     return (
       <InnerScreen title={title}>
@@ -22,11 +20,7 @@ export function proOnly<Props extends object>(
           title={`${title} is part of Pro`}
           text="Everything you have saved is kept, and will be here when you unlock it."
         >
-          <Action
-            label="Unlock with Pro"
-            look="primary"
-            onPress={() => routes.navigate('Paywall')}
-          />
+          <UnlockAction primary />
         </Notice>
       </InnerScreen>
     );

@@ -1,10 +1,9 @@
 import { memo, type JSX } from 'react';
 import { StyleSheet } from 'react-native';
-import { Action } from '../../components/base/Action';
 import { Stack } from '../../components/base/Stack';
 import { Txt } from '../../components/base/Txt';
 import { themed } from '../../components/hooks/theme';
-import { useRoutes } from '../../components/hooks/useRoutes';
+import { UnlockAction } from '../../components/layouts/UnlockAction';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { formatDay } from '../../engine';
 import { dayOfIso } from '../../helpers/localDate';
@@ -24,12 +23,11 @@ function Answer({
   readonly hidden: boolean;
 }): JSX.Element {
   const styles = useStyles();
-  const routes = useRoutes();
   if (hidden) {
     return (
       <>
         <Txt>This answer draws on Pro facts. It is kept, and shows again with Pro.</Txt>
-        <Action label="Unlock with Pro" icon="lock" onPress={() => routes.navigate('Paywall')} />
+        <UnlockAction />
       </>
     );
   }

@@ -59,7 +59,7 @@ export function ChartHero({ day }: { readonly day: number }): JSX.Element {
         <LongCountColumn day={day} />
       </Line>
       <Txt kind="small" ink="muted">
-        {otherNames(day)}
+        {otherNames(signIndexOf(day))}
       </Txt>
     </HeroCard>
   );

@@ -39,7 +39,7 @@ export function DayCard({
           </Txt>
           <Txt>{signAt(signIndexOf(day)).gloss}</Txt>
           <Txt kind="caption" ink="muted">
-            {otherNames(day)}
+            {otherNames(signIndexOf(day))}
           </Txt>
         </Stack>
       </Line>

@@ -1,10 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { JSX } from 'react';
-import { Action } from '../../components/base/Action';
 import { Card } from '../../components/base/Card';
 import { Stack } from '../../components/base/Stack';
 import { Txt } from '../../components/base/Txt';
-import { useRoutes } from '../../components/hooks/useRoutes';
+import { UnlockAction } from '../../components/layouts/UnlockAction';
 import { formatTzolkin } from '../../engine';
 import { readingOf } from '../../helpers/dailyWords';
 import { useDaybook } from '../../store/context';
@@ -15,7 +14,6 @@ export const ReadingCard = observer(function ReadingCard({
   readonly day: number;
 }): JSX.Element {
   const { birth, pro } = useDaybook();
-  const routes = useRoutes();
   return (
     <Card>
       <Stack>
@@ -29,13 +27,7 @@ export const ReadingCard = observer(function ReadingCard({
       {readingOf(day, birth.chart.dayNumber, pro.isPro).map((paragraph) => (
         <Txt key={paragraph}>{paragraph}</Txt>
       ))}
-      {!pro.isPro && (
-        <Action
-          label="Read the rest with Pro"
-          icon="lock"
-          onPress={() => routes.navigate('Paywall')}
-        />
-      )}
+      {!pro.isPro && <UnlockAction label="Read the rest with Pro" />}
     </Card>
   );
 });

@@ -9,18 +9,19 @@ import { Numeral, SignGlyph } from '../../components/glyphs/Picture';
 import { InnerScreen } from '../../components/layouts/Screen';
 import { ARTICLES } from '../../content/articles';
 import { formatQuarter, SIGN_QUARTERS, SIGNS } from '../../engine';
+import { otherNames } from '../../helpers/chart/describeChart';
 import { capitalised } from '../../helpers/text';
 import type { RouteProps } from '../../types/routes';
 
 const FIGURES = {
   signs: (): JSX.Element => (
     <Group caption="The twenty signs">
-      {SIGNS.map(({ name, gloss, kiche, colonial }, index) => (
+      {SIGNS.map(({ name, gloss }, index) => (
         <Row
           key={name}
           lead={<SignGlyph signIndex={index} size={48} />}
           title={`${name}: ${gloss}`}
-          detail={`K'iche' ${kiche} · colonial ${colonial}`}
+          detail={otherNames(index)}
         />
       ))}
     </Group>

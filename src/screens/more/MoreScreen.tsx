@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import type { JSX } from 'react';
+import { useEffect, type JSX } from 'react';
 import { Group } from '../../components/base/Card';
 import type { IconName } from '../../components/base/Icon';
 import { LinkRow } from '../../components/base/Row';
@@ -16,8 +16,14 @@ const PRO_ROWS: readonly { route: PlainRoute; icon: IconName; detail: string }[]
 ];
 
 export const MoreScreen = observer(function MoreScreen(): JSX.Element {
-  const { isPro } = useDaybook().pro;
+  const { practice, pro } = useDaybook();
+  const { isPro } = pro;
   const routes = useRoutes();
+  // History and Insights need every Reading, so the reading starts a tap early. If it fails, each
+  // of them tries again and says so.
+  useEffect(() => {
+    if (isPro) practice.shelf.load().catch(() => undefined);
+  }, [isPro, practice]);
   return (
     <Screen title="More">
       <Group caption="Your practice">

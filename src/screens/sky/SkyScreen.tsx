@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useCallback, type JSX } from 'react';
+import { useCallback, useMemo, type JSX } from 'react';
 import { Action } from '../../components/base/Action';
 import { Card } from '../../components/base/Card';
 import { Facts } from '../../components/base/Facts';
@@ -8,6 +8,7 @@ import { Txt } from '../../components/base/Txt';
 import { useLoad } from '../../components/hooks/useLoad';
 import { useRoutes } from '../../components/hooks/useRoutes';
 import { InnerScreen } from '../../components/layouts/Screen';
+import { UnlockAction } from '../../components/layouts/UnlockAction';
 import { formatDate, type CivilDate } from '../../engine';
 import type { Fact } from '../../helpers/chart/describeChart';
 import { minutesOfClock } from '../../helpers/clockTime';
@@ -68,11 +69,15 @@ const SkyOverPlace = observer(function SkyOverPlace({
   readonly place: Place;
 }): JSX.Element {
   const { isPro } = useDaybook().pro;
-  const routes = useRoutes();
   // Astronomy and time-zone data are large, so they load here.
-  const load = useLoad(useCallback(() => import('../../helpers/sky/skyAt'), []));
-  if (!load.value) return <Waiting load={load} what="the sky" />;
-  const sky = load.value.skyAt(date, time, place);
+  const load = useLoad(
+    useCallback(
+      async () => (await import('../../helpers/sky/skyAt')).skyAt(date, time, place),
+      [date, time, place],
+    ),
+  );
+  const sky = load.done && load.value;
+  if (!sky) return <Waiting load={load} what="the sky" />;
   return (
     <>
       <DayPartCard
@@ -96,11 +101,7 @@ const SkyOverPlace = observer(function SkyOverPlace({
           title="Moon and sun"
           text="The moon’s phase, sunrise and sunset are part of Pro."
         >
-          <Action
-            label="Unlock with Pro"
-            look="primary"
-            onPress={() => routes.navigate('Paywall')}
-          />
+          <UnlockAction primary />
         </Notice>
       )}
     </>
@@ -111,7 +112,7 @@ export const SkyScreen = observer(function SkyScreen(): JSX.Element {
   const { profile, chart } = useDaybook().birth;
   const routes = useRoutes();
   const time = profile?.birthTime;
-  const place = profile && placeOf(profile);
+  const place = useMemo(() => profile && placeOf(profile), [profile]);
   return (
     <InnerScreen title="Sky & Timing">
       <Txt kind="small" ink="muted" centred>
