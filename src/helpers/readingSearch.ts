@@ -1,7 +1,7 @@
 import { formatDay, formatTzolkin, readDate, toIsoDate } from '../engine';
 import type { Reading } from '../types/records';
 import { dayOfIso } from './localDate';
-import { holds, searchable, type Searchable } from './searchable';
+import { holdingAll, searchable, type Searchable } from './searchable';
 import { folded } from './text';
 
 const searchTexts = new WeakMap<Reading, Searchable>();
@@ -29,5 +29,6 @@ export function readingMatcher(query: string): (reading: Reading) => boolean {
   const terms = (folded(query).match(/\b\d{1,2} [a-z]+|\S+/g) ?? []).map((term) =>
     /^\d+ /.test(term) ? ` ${term}` : term,
   );
-  return (reading) => terms.every((term) => holds(searchTextOf(reading), term));
+  const holds = holdingAll(terms);
+  return (reading) => holds(searchTextOf(reading));
 }

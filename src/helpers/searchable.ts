@@ -4,8 +4,8 @@ export interface Searchable {
   readonly marks: Uint8Array;
 }
 
-/** A full reflection sets about a fifth of these. */
-const BITS = 4096;
+/** A full reflection sets about a tenth of these. */
+const BITS = 8192;
 
 const bitAt = (text: string, at: number): number =>
   (text.charCodeAt(at) * 961 + text.charCodeAt(at + 1) * 31 + text.charCodeAt(at + 2)) % BITS;
@@ -19,11 +19,14 @@ export function searchable(text: string): Searchable {
   return { text, marks };
 }
 
-/** Whether the text holds a term. The marks rule out most texts without reading them. */
-export function holds({ text, marks }: Searchable, term: string): boolean {
-  for (let at = 0; at < term.length - 2; at++) {
-    const bit = bitAt(term, at);
-    if (((marks[bit >> 3] ?? 0) & (1 << (bit & 7))) === 0) return false;
-  }
-  return text.includes(term);
+/** A test for texts that hold all the terms. The marks rule out most without reading them. */
+export function holdingAll(terms: readonly string[]): (within: Searchable) => boolean {
+  // The letters typed last are the likeliest to rule a text out, so they are tried first.
+  const bits = terms
+    .flatMap((term) => Array.from({ length: term.length - 2 }, (_, at) => bitAt(term, at)))
+    .reverse();
+  return ({ text, marks }) => {
+    for (const bit of bits) if (!((marks[bit >> 3] ?? 0) & (1 << (bit & 7)))) return false;
+    return terms.every((term) => text.includes(term));
+  };
 }

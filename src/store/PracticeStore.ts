@@ -34,12 +34,22 @@ export class PracticeStore {
     private readonly today: TodayStore,
     private readonly clock: Clock,
   ) {
-    makeObservable(this, { days: computed({ keepAlive: true }), runs: computed, streak: computed });
+    makeObservable(this, {
+      days: computed({ keepAlive: true }),
+      newestFirst: computed,
+      runs: computed,
+      streak: computed,
+    });
   }
 
   /** The day numbers of completed Readings, ascending. */
   get days(): number[] {
     return this.shelf.names.map(dayOfIso);
+  }
+
+  /** The Readings that have been read so far. */
+  get newestFirst(): Reading[] {
+    return this.shelf.present().reverse();
   }
 
   get runs(): Run[] {
@@ -67,7 +77,7 @@ export class PracticeStore {
   /** Reads every Reading and readies it for search. */
   async loadAll(): Promise<void> {
     await this.shelf.load();
-    await inBatches(this.shelf.present(), (batch) => batch.forEach(searchTextOf));
+    await inBatches(this.newestFirst, (batch) => batch.forEach(searchTextOf));
   }
 
   readingOn(date: string): Saved<Reading> | undefined {

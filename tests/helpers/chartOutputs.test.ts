@@ -7,7 +7,7 @@ import { otherReckonings } from '../../src/helpers/chart/otherReckonings';
 import { actionOf, readingOf } from '../../src/helpers/dailyWords';
 import { moodCounts } from '../../src/helpers/moodCounts';
 import { readingMatcher } from '../../src/helpers/readingSearch';
-import { holds, searchable } from '../../src/helpers/searchable';
+import { holdingAll, searchable } from '../../src/helpers/searchable';
 import { ymd } from '../support/dates';
 
 const PRO_VALUES = ['G1', 'Lamat', '8 June 1990', '5 Manik', '553 days', '12.18.15.11.2', 'north'];
@@ -91,8 +91,9 @@ test('the search marks never change what a plain search finds', () => {
   const text = fc.string({ unit: 'grapheme', maxLength: 60 });
   fc.assert(
     fc.property(text, text, text, (before, term, after) => {
-      expect(holds(searchable(before + term + after), term)).toBe(true);
-      expect(holds(searchable(before + after), term)).toBe((before + after).includes(term));
+      const holds = holdingAll([term]);
+      expect(holds(searchable(before + term + after))).toBe(true);
+      expect(holds(searchable(before + after))).toBe((before + after).includes(term));
     }),
   );
 });

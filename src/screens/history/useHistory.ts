@@ -31,9 +31,8 @@ export function useHistory(): HistoryModel {
 
   const matches = readingMatcher(query);
   const readings: Reading[] = [];
-  for (let index = names.length - 1; index >= 0 && readings.length < count; index--) {
-    const reading = shelf.get(names[index] ?? '');
-    if (reading && matches(reading)) readings.push(reading);
+  for (const reading of practice.newestFirst) {
+    if (matches(reading) && readings.push(reading) === count) break;
   }
 
   return {
