@@ -65,6 +65,18 @@ export class App {
     while ((await closed.count()) > 0) await closed.first().click();
   }
 
+  /** Taps a button, then at once taps the same spot or the one given. The clock waits meanwhile. */
+  async doubleTap(name, spot) {
+    const { clock, mouse } = this.page;
+    await this.button(name).click({ trial: true });
+    const { x, y } = spot ?? (await this.button(name).boundingBox());
+    await clock.pauseAt((await this.page.evaluate(() => Date.now())) + 60_000);
+    await this.tap(name);
+    await clock.runFor(150);
+    await mouse.click(x + 20, y + 20);
+    await clock.resume();
+  }
+
   /** Makes the browser refuse every write, as when its storage is full, or accept them again. */
   refuseWrites(refuse) {
     return this.page.evaluate((on) => {

@@ -77,7 +77,7 @@ test('check 11: a wipe asks twice, returns to onboarding and leaves History empt
   await app.more('Settings');
   await app.sees('no cloud is connected');
   await app.tap('Wipe all data');
-  await app.button('Continue').dblclick();
+  await app.doubleTap('Continue');
   await app.sees('Are you sure?');
   await app.tap('Wipe everything');
   await app.sees('Every day has a name');

@@ -1,9 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { gzipSync } from 'node:zlib';
 import { expect, test } from './app';
-import { doubleText, tour } from './tour';
+import { doubleText, reportDoubledText, tour } from './tour';
 
-/** Controls under 44 points, and text or controls that run off the side of the screen. */
+/** Controls that are under 44 points or too narrow for their words, and whatever runs off the side. */
 const layoutFaults = (page) =>
   page.evaluate(() => {
     const shown = (selector) =>
@@ -20,6 +20,9 @@ const layoutFaults = (page) =>
       ...controls
         .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 44)
         .map((node) => `small: ${name(node)}`),
+      ...controls
+        .filter((node) => !node.matches('input') && node.scrollWidth > node.clientWidth + 1)
+        .map((node) => `overfull: ${name(node)}`),
       ...[...controls, ...shown('[dir=auto]')]
         .filter((node) => node.getBoundingClientRect().right > innerWidth && !inStrip(node))
         .map((node) => `cut off: ${name(node)}`),
@@ -61,6 +64,7 @@ for (const [colorScheme, width] of [
 
 test('every screen fits 320 points at 200% text', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
+  await reportDoubledText(page);
   await tour(app, async (screen) => {
     await doubleText(page);
     expect.soft(await layoutFaults(page), screen).toEqual([]);

@@ -150,6 +150,31 @@ test('check 9: a Companion is added, renamed and deleted', async ({ app }) => {
   await app.sees('No companions yet');
 });
 
+test('the second half of a double tap presses nothing that has just appeared', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.doubleTap('Continue');
+  await app.sees('When were you born?');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await app.open({ ...pro(), ...storedReadings(TODAY, 1, 20) });
+  await app.more('History');
+  await app.tap('5 January 2027');
+  await app.tap('Edit reflection');
+  await app.field('Reflection').fill('Worth keeping');
+  await app.doubleTap('Save');
+  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('More');
+
+  await app.tap('Delete reading');
+  const confirmation = await app.button(/^Delete$/).boundingBox();
+  await app.tap('Cancel');
+  await app.doubleTap('Delete reading', confirmation);
+  await app.tap('Cancel');
+  await app.sees('Worth keeping');
+});
+
 test('the daily reading can be done by keyboard alone', async ({ app, page }) => {
   const reach = async (control) => {
     for (

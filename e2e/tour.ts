@@ -96,6 +96,16 @@ export async function tour(app, at) {
   await stop('preview-working', 'previous era');
 }
 
+/** Makes the app hear that text is doubled, as a phone tells it. A browser always reports 1. */
+export const reportDoubledText = (page) =>
+  page.route('**/index-*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: script.replaceAll('fontScale:1', 'fontScale:2'),
+    });
+  });
+
 /** Doubles all text, as a phone's text-size setting does. The web build's sizes are in pixels. */
 export const doubleText = (page) =>
   page.evaluate(() => {
@@ -112,8 +122,8 @@ export const doubleText = (page) =>
     ]);
     nodes.forEach((node, index) => {
       const [size, line] = sizes[index].map(parseFloat);
-      // As on a phone, the two largest styles stop at 1.7 times.
-      const scale = size >= 20 ? 1.7 : 2;
+      // As on a phone, a screen's title stops at 1.4 times, and the two largest styles at 1.7.
+      const scale = node.tagName === 'H1' ? 1.4 : size >= 20 ? 1.7 : 2;
       Object.assign(node.style, {
         fontSize: `${size * scale}px`,
         lineHeight: line ? `${line * scale}px` : '',

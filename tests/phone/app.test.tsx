@@ -4,6 +4,7 @@ import { Linking, Share, Text } from 'react-native';
 import { act } from 'react';
 import { App } from '../../App';
 import { storedProfile, storedReadings } from '../../bench/storedData';
+import { DOUBLE_TAP_MS } from '../../src/components/layouts/DoubleTapGuard';
 import { Shell } from '../../src/navigation/Shell';
 import { CrashBoundary } from '../../src/screens/launch/CrashBoundary';
 import { Launcher } from '../../src/store/Launcher';
@@ -23,6 +24,7 @@ const sees = async (text) =>
   expect((await screen.findAllByText(text, {}, SLOW)).length).toBeGreaterThan(0);
 const tap = async (name) => {
   const [control] = await screen.findAllByLabelText(name, {}, SLOW);
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_MS));
   await act(async () => fireEvent.press(control));
 };
 const type = (label, text) =>

@@ -3,8 +3,10 @@ import { Modal, ScrollView } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/theme';
 import { Action } from '../base/Action';
 import { Card } from '../base/Card';
+import { Stack } from '../base/Stack';
 import { Txt } from '../base/Txt';
 import { themed } from '../hooks/theme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 interface Props {
   readonly title: string;
@@ -34,8 +36,12 @@ export function Confirm({
             {title}
           </Txt>
           <Txt>{text}</Txt>
-          <Action label={cancel} onPress={onCancel} />
-          <Action label={action} look="danger" onPress={onConfirm} />
+          <DoubleTapGuard>
+            <Stack gap="md">
+              <Action label={cancel} onPress={onCancel} />
+              <Action label={action} look="danger" onPress={onConfirm} />
+            </Stack>
+          </DoubleTapGuard>
         </Card>
       </ScrollView>
     </Modal>

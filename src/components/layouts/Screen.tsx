@@ -67,7 +67,13 @@ export function Screen({ title, onBack, children, footer, list }: Props): JSX.El
               <Icon name="chevron-left" size={24} />
             </Tap>
           )}
-          <Txt kind="title" heading={1} centred style={[styles.title, onBack && styles.balanced]}>
+          <Txt
+            kind="title"
+            heading={1}
+            centred
+            maxFontSizeMultiplier={1.4}
+            style={[styles.title, onBack && styles.balanced]}
+          >
             {title}
           </Txt>
         </View>

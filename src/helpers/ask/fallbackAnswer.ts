@@ -72,7 +72,7 @@ function explained(pillar: OpenPillar, d: number): string {
     pillar.id === 'station819'
       ? `You were born ${pillar.value}.`
       : `Your ${pillar.title} is ${pillar.value}.`;
-  const prompt = `${OUR_PROMPT} ${signPromptsOf(d).reading} We pair your tone with ${tonePromptsOf(d).theme}.`;
+  const prompt = `${OUR_PROMPT} ${signPromptsOf(d).reading} Our theme for your tone is ${tonePromptsOf(d).theme}.`;
   return [
     `${head}\n${pillar.about}`,
     bullets(pillar.details.map(factLine)),
@@ -143,7 +143,7 @@ const themeReply = (chart: Chart, theme: Theme): Reply =>
     const signIndex = engine.signIndexOf(chart.dayNumber);
     return (
       `Your day is ${value}, and its sign is glossed “${engine.signAt(signIndex).gloss}”. A chart can’t tell you about ${THEME_NAMES[theme]}, but its image can start you thinking.\n\n` +
-      `${OUR_PROMPT} ${engine.cyclic(SIGN_THEMES, signIndex)[theme]} We pair your tone with ${tonePromptsOf(chart.dayNumber).theme}: where does that come into it?`
+      `${OUR_PROMPT} ${engine.cyclic(SIGN_THEMES, signIndex)[theme]} Our theme for your tone is ${tonePromptsOf(chart.dayNumber).theme}: where does that come into it?`
     );
   });
 

@@ -31,7 +31,7 @@ p { margin: 0 0 5pt } section { margin-top: 16pt } .muted { color: ${paper.muted
 table { border-collapse: collapse; width: 100%; margin: 6pt 0 }
 td { padding: 3pt 0; border-bottom: 0.5pt solid ${paper.border}; vertical-align: top }
 td + td { font-weight: 600 } .facts td:first-child { width: 40% }
-.step { display: flex; gap: 8pt; margin-top: 7pt } .step > b { min-width: 16pt; color: ${paper.accent} }
+.step { display: flex; gap: 8pt; margin-top: 7pt } .step > b { min-width: 20pt; color: ${paper.accent} }
 pre { font: 9.5pt/1.4 ui-monospace, Menlo, monospace; white-space: pre-wrap; margin: 0 }
 .step, .whole, .hero { break-inside: avoid; page-break-inside: avoid }`;
 

@@ -9,6 +9,7 @@ import { DayGlyph } from '../../components/glyphs/Picture';
 import { themed } from '../../components/hooks/theme';
 import { useSave } from '../../components/hooks/useSave';
 import { DataWarnings } from '../../components/layouts/DataWarnings';
+import { DoubleTapGuard } from '../../components/layouts/DoubleTapGuard';
 import { Screen } from '../../components/layouts/Screen';
 import { APP_NAME } from '../../constants/app';
 import { RADIUS, SPACE } from '../../constants/theme';
@@ -81,11 +82,13 @@ export const WelcomeScreen = observer(function WelcomeScreen(): JSX.Element {
         <>
           <Problem text={problem} />
           <Progress step={step} />
-          <Action
-            label={first ? 'Continue' : 'Save'}
-            look="primary"
-            onPress={() => (first ? setStep(2) : void run(save))}
-          />
+          <DoubleTapGuard>
+            <Action
+              label={first ? 'Continue' : 'Save'}
+              look="primary"
+              onPress={() => (first ? setStep(2) : void run(save))}
+            />
+          </DoubleTapGuard>
         </>
       }
     >

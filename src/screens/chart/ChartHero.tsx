@@ -1,9 +1,10 @@
 import type { JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HeroCard } from '../../components/base/Card';
 import { Line, Stack } from '../../components/base/Stack';
 import { Txt } from '../../components/base/Txt';
 import { DayGlyph, Numeral } from '../../components/glyphs/Picture';
+import { useTextWidth } from '../../components/hooks/theme';
 import { SPACE } from '../../constants/theme';
 import {
   formatDayInFull,
@@ -39,14 +40,17 @@ function LongCountColumn({ day }: { readonly day: number }): JSX.Element {
 }
 
 export function ChartHero({ day }: { readonly day: number }): JSX.Element {
+  // On the narrowest phones a smaller glyph leaves room for the column beside it.
+  const size = useWindowDimensions().width < 360 ? 84 : 96;
+  const name = { flexGrow: 1, flexBasis: useTextWidth(size * 1.62) };
   return (
     <HeroCard>
       <Txt kind="overline" ink="accent">
         {formatDayInFull(day)}
       </Txt>
       <Line wrap spread style={styles.top}>
-        <Stack gap="sm" style={styles.name}>
-          <DayGlyph day={day} size={96} pedestal />
+        <Stack gap="sm" style={name}>
+          <DayGlyph day={day} size={size} pedestal />
           <Stack>
             <Txt kind="display" heading={2}>
               {formatTzolkin(day)}
@@ -67,6 +71,6 @@ export function ChartHero({ day }: { readonly day: number }): JSX.Element {
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start', columnGap: SPACE.xs },
-  name: { flexGrow: 1, flexBasis: 156 },
+
   numeral: { width: 32 },
 });

@@ -17,7 +17,7 @@ const DAYS_AHEAD = 20;
 export const ForecastsScreen = observer(function ForecastsScreen(): JSX.Element {
   const { birth, today } = useDaybook();
   const birthDay = birth.chart.dayNumber;
-  const flexBasis = useTextWidth(100);
+  const flexBasis = useTextWidth(88);
   return (
     <InnerScreen title="Forecasts">
       <Txt kind="small" ink="muted" centred>

@@ -4,17 +4,11 @@ import { LinkRow } from '../../components/base/Row';
 import { Confirm } from '../../components/layouts/Confirm';
 import { useLauncher } from '../../store/context';
 
-/** Long enough that a double tap on the first question cannot answer the second. */
-const SECOND_THOUGHT_MS = 400;
-
 export function WipeGroup(): JSX.Element {
   const launcher = useLauncher();
-  const [step, setStep] = useState<'first' | 'between' | 'second'>();
+  const [step, setStep] = useState<'first' | 'second'>();
   const cancel = (): void => setStep(undefined);
-  const askAgain = (): void => {
-    setStep('between');
-    setTimeout(() => setStep((now) => now && 'second'), SECOND_THOUGHT_MS);
-  };
+
   const wipe = (): void => {
     cancel();
     void launcher.wipe();
@@ -24,6 +18,7 @@ export function WipeGroup(): JSX.Element {
       <LinkRow lead="trash-2" title="Wipe all data" danger onPress={() => setStep('first')} />
       {step && (
         <Confirm
+          key={step}
           onCancel={cancel}
           {...(step === 'second'
             ? {
@@ -36,7 +31,7 @@ export function WipeGroup(): JSX.Element {
                 title: 'Wipe all data?',
                 text: 'This removes your birth data, readings, drafts, questions, companions and settings from this device, and any cloud copy.',
                 action: 'Continue',
-                onConfirm: askAgain,
+                onConfirm: () => setStep('second'),
               })}
         />
       )}
