@@ -15,6 +15,8 @@ const DELETED = 'deleted/';
 export class Shelf<T> {
   /** Ascending. */
   names: readonly string[] = [];
+  /** Counts the writes since launch, so that sync can tell when it has nothing to send. */
+  writes = 0;
   private deletedNames = new Set<string>();
   /** Null marks a record that could not be read. One atom stands for the whole map. */
   private readonly records = new Map<string, Saved<T> | null>();
@@ -119,6 +121,7 @@ export class Shelf<T> {
       );
       // This one write decides the change. For a deletion it also frees the text's space.
       await turn.write(live, lineage);
+      this.writes++;
       const record = this.resolve(lineage);
       if (!record) await this.bury(turn, name, lineage);
       runInAction(() => {

@@ -14,6 +14,8 @@ type Snapshot = Record<string, Lineages<unknown>>;
 /** Merges this device's records with the cloud copy. */
 export class SyncRunner {
   state: SyncState = 'waiting';
+  /** What the last run left in the cloud, and how many local writes it knew of. */
+  private last: { snapshot: string; writes: number } | undefined;
 
   constructor(
     private readonly link: CloudLink,
@@ -45,6 +47,9 @@ export class SyncRunner {
 
   private async exchange(cloud: SyncStore): Promise<SyncState> {
     const pulled = await cloud.pull();
+    const writes = this.shelves.reduce((sum, shelf) => sum + shelf.writes, 0);
+    if (writes === this.last?.writes && pulled === this.last.snapshot) return 'synced';
+
     const opened =
       pulled === null ? { data: {} as Snapshot } : unseal(pulled, this.snapshotSchema());
     if ('unreadable' in opened) return opened.unreadable;
@@ -55,6 +60,7 @@ export class SyncRunner {
     }
     const snapshot = seal(merged);
     if (snapshot !== pulled) await cloud.push(snapshot);
+    this.last = { snapshot, writes };
     return 'synced';
   }
 

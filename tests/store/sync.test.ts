@@ -42,6 +42,26 @@ describe('sync', () => {
     expect(cloud.calls).toEqual([]);
   });
 
+  test('a run with no change on either side reads no record, and one made during a push goes next', async () => {
+    const [a, b, cloud] = await pair();
+    await syncAll(a, b);
+    await a.sync.run();
+    a.services.storage.reads.length = 0;
+    await a.sync.run();
+    expect([a.sync.state, a.services.storage.reads]).toEqual(['synced', []]);
+
+    await write(a, '2027-01-05', 'Before');
+    const gate = deferred();
+    cloud.gate = gate.promise;
+    const running = a.sync.run();
+    await idle();
+    await write(a, DAY, 'During');
+    gate.resolve();
+    await running;
+    await syncAll(a, b);
+    expect(await reflections(b)).toEqual({ '2027-01-05': 'Before', [DAY]: 'During' });
+  });
+
   test('when the pull fails seven Readings remain, and go at the next launch', async () => {
     const [a, b, cloud] = await pair();
     for (let day = 1; day <= 7; day++) await write(a, `2027-01-0${day}`, `Day ${day}`);
