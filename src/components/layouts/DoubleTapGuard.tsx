@@ -20,7 +20,11 @@ export function DoubleTapGuard({
     const timer = setTimeout(() => setReady(shown), shown ? DOUBLE_TAP_MS : 0);
     return () => clearTimeout(timer);
   }, [shown]);
-  return <View style={ready ? undefined : styles.deaf}>{children}</View>;
+  return (
+    <View collapsable={false} style={ready ? undefined : styles.deaf}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ deaf: { pointerEvents: 'none' } });
