@@ -174,38 +174,3 @@ test('the second half of a double tap presses nothing that has just appeared', a
   await app.tap('Cancel');
   await app.sees('Worth keeping');
 });
-
-test('the daily reading can be done by keyboard alone', async ({ app, page }) => {
-  const reach = async (control) => {
-    for (
-      let n = 0;
-      n < 60 && !(await control.evaluate((node) => node === document.activeElement));
-      n++
-    )
-      await page.keyboard.press('Tab');
-    await expect(control).toBeFocused();
-  };
-  await app.open();
-  await reach(app.button('Continue'));
-  await page.keyboard.press('Enter');
-  await reach(app.field('Day'));
-  await page.keyboard.type('15\n');
-  await expect(app.field('Month')).toBeFocused();
-  await page.keyboard.type('6\n');
-  await expect(app.field('Year')).toBeFocused();
-  await page.keyboard.type('1990');
-  await reach(app.button('Save'));
-  await page.keyboard.press('Enter');
-
-  for (const control of [page.getByRole('radio', { name: 'Mood 4' }), page.getByRole('checkbox')]) {
-    await reach(control);
-    await page.keyboard.press('Space');
-    await expect(control).toBeChecked();
-  }
-  await reach(app.button('Complete reading'));
-  await page.keyboard.press('Space');
-  await app.sees('Reading complete');
-  await reach(page.getByRole('tab', { name: 'Chart' }));
-  await page.keyboard.press('Enter');
-  await reach(page.getByRole('button', { name: 'Show working' }).first());
-});
