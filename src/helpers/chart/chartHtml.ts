@@ -3,12 +3,11 @@ import { inksOf, PALETTES } from '../../constants/theme';
 import { daySignDrawing, numeralDrawing } from '../../content/drawings';
 import { CONVENTIONS, DIFFER_TITLE, DISCLAIMER } from '../../content/pillarWords';
 import {
+  factsOfDay,
   formatCalendarRound,
-  longCountOf,
   NOTATION,
   pillarWorking,
   PLACES,
-  factsOfDay,
   type Step,
 } from '../../engine';
 import type { Drawing } from '../../types/drawing';
@@ -54,9 +53,9 @@ function section(head: string, steps: readonly Step[] = [], firstNumber = 1): st
 }
 
 function hero({ dayNumber: d }: Chart): string {
-  const { tone, signIndex } = factsOfDay(d);
+  const { tone, signIndex, longCount } = factsOfDay(d);
   const column = PLACES.map(({ id, name }) => {
-    const n = longCountOf(d)[id];
+    const n = longCount[id];
     return `<tr><td>${picture(numeralDrawing(n), 34)}</td>${tag('td', `${n} ${name}`)}</tr>`;
   });
   return (

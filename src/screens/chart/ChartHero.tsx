@@ -17,6 +17,9 @@ import {
 } from '../../engine';
 import { otherNames } from '../../helpers/chart/describeChart';
 
+/** The width of a sign with a two-bar tone beside it, as a multiple of its size. */
+const WIDEST_GLYPH = 1.62;
+
 /** The Long Count as a monument has it: a column, highest place first. */
 function LongCountColumn({ day }: { readonly day: number }): JSX.Element {
   const count = longCountOf(day);
@@ -42,7 +45,7 @@ function LongCountColumn({ day }: { readonly day: number }): JSX.Element {
 export function ChartHero({ day }: { readonly day: number }): JSX.Element {
   // On the narrowest phones a smaller glyph leaves room for the column beside it.
   const size = useWindowDimensions().width < 360 ? 84 : 96;
-  const name = { flexGrow: 1, flexBasis: useTextWidth(size * 1.62) };
+  const name = { flexGrow: 1, flexBasis: useTextWidth(size * WIDEST_GLYPH) };
   return (
     <HeroCard>
       <Txt kind="overline" ink="accent">
@@ -71,6 +74,5 @@ export function ChartHero({ day }: { readonly day: number }): JSX.Element {
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start', columnGap: SPACE.xs },
-
   numeral: { width: 32 },
 });
